@@ -1,0 +1,14 @@
+export type SkipReason =
+  'title' | 'heading' | 'duplicate' | 'waitingList' | 'notComing' | 'tooLong' | 'noName';
+
+export type NameListEntry = { text: string; skipReason: SkipReason | null };
+
+export type Attendance = 'coming' | 'waitingList' | 'notComing';
+
+/** A non-blank line of pasted text, as the parsing steps pass it on. */
+export type ListLine = NameListEntry & {
+  /** The cells of a table row that hold one name each. They are not split further. */
+  nameCells?: string[];
+  /** Set by the line's section, label or attendance column. */
+  attendance?: Attendance;
+};
