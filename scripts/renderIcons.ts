@@ -77,7 +77,9 @@ function buildHtml(logoSvg: string, { backgroundColor, fillColors, logoScale }: 
 }
 
 function findChromiumPath(): string {
-  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const configuredPath: unknown = process.env.CHROMIUM_PATH;
+  if (typeof configuredPath === 'string') return configuredPath;
+  return execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 }
 
 async function renderImages(): Promise<void> {
