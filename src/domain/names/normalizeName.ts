@@ -7,6 +7,9 @@ const MODIFIERS_WITHOUT_EFFECT =
   /(^|[\sA-Za-z])[\p{Join_Control}\p{Variation_Selector}\u{e0020}-\u{e007f}]+/gu;
 const TRAILING_JOINER = /\p{Join_Control}(?=[\s\p{Join_Control}]|$)/gu;
 
+// normalize() is quadratic in a run of combining marks. 30 is the limit of Unicode's stream-safe format.
+const EXCESS_COMBINING_MARKS = /([\p{M}ﾞﾟ]{30})[\p{M}ﾞﾟ]+/gu;
+
 function removeInvisibleCharacters(text: string): string {
   if (text.search(INVISIBLE_CHARACTER) === -1) return text;
   return text
@@ -23,7 +26,11 @@ function removeInvisibleCharacters(text: string): string {
  * whitespace as one space.
  */
 export function normalizeName(text: string): string {
-  return removeInvisibleCharacters(text).normalize('NFC').replace(/\s+/g, ' ').trim();
+  return removeInvisibleCharacters(text)
+    .replace(EXCESS_COMBINING_MARKS, '$1')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Two names are duplicates when their keys are equal. */
