@@ -1,7 +1,8 @@
 import { removeLeadingSymbols, removeListMarkers, removeTrailingSymbols } from './markers';
 import { normalizeName } from './normalizeName';
 
-const PLAIN_NAME = /^[A-Za-zぁ-ゖァ-ヶ一-鿿]+(?: [A-Za-zぁ-ゖァ-ヶ一-鿿]+)?$/;
+const LETTER = /\p{L}/u;
+const PLAIN_NAME = /^(?!ー)\p{L}+(?: \p{L}+)?$/u;
 const ADDRESS_TOKEN = /\w[\w.+@:/?=&%#~-]*/g;
 const URL_OR_EMAIL = /^https?:\/\/|^www\.|\w@[\w-]+\.\w/i;
 const PHONE_NUMBER = /\+?(?:\(\d{2,4}\)|\d)[\d ()-]{7,18}\d/g;
@@ -29,7 +30,8 @@ function trimSymbols(text: string): string {
 /** Returns the name in the normalized `text` without what surrounds it, or '' when it has no letter. */
 export function cleanName(text: string): string {
   if (PLAIN_NAME.test(text)) return text;
+  if (!LETTER.test(text)) return '';
   const quotedName = trimSymbols(removeContactDetails(removeListMarkers(removeQuotes(text))));
   const name = trimSymbols(removeQuotes(quotedName)).replace(SENTENCE_PERIOD, '$1');
-  return /\p{L}/u.test(name) ? normalizeName(name) : '';
+  return LETTER.test(name) ? normalizeName(name) : '';
 }

@@ -10,7 +10,7 @@ function createMatcher(...patterns: RegExp[]): (text: string) => boolean {
 
 const isComingKeyword = createMatcher(
   /(?:i['’]?m )?in|yes|ok|coming|going|playing|attending|confirmed|present|available/,
-  /(?:参加|出席)(?:者|予定|予定者|します|です)?/,
+  /(?:参加|出席)(?:者|予定|予定者|します|です)?|[○◯〇✅✓✔]/,
 );
 
 const isWaitingKeyword = createMatcher(
@@ -31,14 +31,18 @@ export function getAttendance(text: string): Attendance | undefined {
   return isNotComingKeyword(text) ? 'notComing' : undefined;
 }
 
-/** A group of people: a heading even without a colon or brackets. */
-export const isGroupKeyword = createMatcher(
+const isGroupKeyword = createMatcher(
   /(?:full )?names?|players|members|participants|attendees|students|guests|roster|squad|line-?up/,
   /(?:goal)?keepers|goalies|outfield|defenders|midfielders|forwards|coaches|boys|girls|men|women/,
   /(?:team|group)(?: \S{1,12})?|\S{1,12} team/,
   /氏名|お?名前|名簿|(?:参加)?メンバー|(?:参加者|出席者|メンバー)(?:一覧|リスト|名簿|表)|男子|女子|男性|女性/,
   /[^ ,、]{1,8}(?:チーム|グループ)|(?:チーム|グループ) ?\w?|(?:\d年 ?)?\w{1,2}[班組]|\d年生?/,
 );
+
+/** A heading even without a colon or brackets. */
+export function isHeadingKeyword(text: string): boolean {
+  return isGroupKeyword(text) || getAttendance(text) !== undefined;
+}
 
 /** A label before a single name, as in "Captain: Mira". */
 export const isRoleKeyword = createMatcher(
@@ -58,15 +62,14 @@ export const isFullNameHeader = createMatcher(
   /(?:選手|生徒|児童|参加者|メンバー)氏?名|氏 ?名|お?名 ?前|姓名/,
 );
 
-/** A header of a name column that is also a value of a role column. */
 export const isPersonHeader = createMatcher(
   /(?:player|student|pupil|member|participant|attendee|nickname)s?/,
   /選手|生徒|参加者|メンバー|ニックネーム/,
 );
 
-export const isGivenNameHeader = createMatcher(/(?:first|given|fore)[ _]?name|first|名|名前/);
+export const isGivenNameHeader = createMatcher(/(?:first|given|fore)[ _]?name|名|名前/);
 
-export const isFamilyNameHeader = createMatcher(/(?:last|family|sur)[ _]?name|last|姓|氏|名字|苗字/);
+export const isFamilyNameHeader = createMatcher(/(?:last|family|sur)[ _]?name|姓|氏|名字|苗字/);
 
 export const isAttendanceHeader = createMatcher(
   /(?:are you )?(?:attending|coming|playing)|attendance|present|rsvp|status|出欠|出席|参加(?:可否)?/,

@@ -5,18 +5,19 @@ const LEADING_SYMBOLS = /^(?:[^\p{L}\p{N}_([（［【「<＜〈《"“'‘]|[〇
 const TRAILING_SYMBOL = /[\p{S}\p{Pd} *:：!！?？。…・•\u{e0020}-\u{e007f}]|\u200d|\ufe0e|\ufe0f/u;
 const BULLET = /^[-–—−－ー*＊+•◦‣⁃·・･●○〇◯■□▪◆◇▶►☐☑\uf0b7]/;
 const BOLD_TEXT = /^\*+[^\s*][^*]*\*/;
-const CHECKBOX = /^\[[ xX✓✔]?\]/;
+const CHECKBOX_OR_TIME = /^\[[ xX✓✔]?\]|^\d{1,2}:\d\d (?![AaPp][Mm]\b)/;
 
 // The lookaheads leave times, dates and counters ("19:00", "1-12", "3年") intact.
 const NUMBER_STYLES = [
   /[(（[][0-9０-９]{1,4}[)）\]]/,
-  /(?:no\.? ?)?[0-9０-９]{1,4} ?[.．)）\]:：、,，/番–—-](?![0-9０-９])/,
-  /(?:no\.? ?)?[0-9０-９]{1,4}(?: |(?=[ぁ-ヶ一-鿿])(?![年月時組班人名円]))/,
+  /(?:[Nn][Oo]\.? ?)?[0-9０-９]{1,4} ?[.．)）\]:：、,，/番–—-](?![0-9０-９])/,
+  /(?:[Nn][Oo]\.? ?)?[0-9０-９]{1,4}(?: |(?=[ぁ-ヶ一-鿿])(?![年組班]|[月時人名円](?![一-鿿])))/,
+  /\(?[a-z]\)|[a-z]\. (?=[A-Z])/,
   /[①-⒛⓫-⓾❶-➓㉑-㉟㊱-㊿]/,
   /(?:\d\ufe0f?\u20e3){1,3}/,
 ];
-const LIST_NUMBER = new RegExp(`^(?:${NUMBER_STYLES.map((style) => style.source).join('|')})`, 'i');
-const NUMBER_ONE = /^\D*0*[1❶➀➊]\D*$/;
+const LIST_NUMBER = new RegExp(`^(?:${NUMBER_STYLES.map((style) => style.source).join('|')})`);
+const NUMBER_ONE = /^\D*0*[1❶➀➊]\D*$|^\(?a/;
 
 export function removeLeadingSymbols(text: string): string {
   return text.replace(LEADING_SYMBOLS, '');
@@ -27,10 +28,10 @@ export function removeTrailingSymbols(text: string): string {
   return dropRightWhile(Array.from(text), (character) => TRAILING_SYMBOL.test(character)).join('');
 }
 
-/** Removes the emoji, bullet, number, checkbox and mention sign that precede a name. */
+/** Removes the emoji, bullet, number, checkbox, message time and mention sign that precede a name. */
 export function removeListMarkers(text: string): string {
   const unnumberedText = removeLeadingSymbols(text).replace(LIST_NUMBER, '');
-  return removeLeadingSymbols(removeLeadingSymbols(unnumberedText).replace(CHECKBOX, ''));
+  return removeLeadingSymbols(removeLeadingSymbols(unnumberedText).replace(CHECKBOX_OR_TIME, ''));
 }
 
 function getListNumber(text: string): string | undefined {

@@ -1,7 +1,9 @@
+import { normalizeChatText } from './chatText';
 import { cleanName } from './cleanName';
 import { exceedsNameLength } from './length';
 import { isEmptySlot } from './markers';
 import { getNameKey } from './normalizeName';
+import { normalizeNumbering } from './numbering';
 import { removeTrailingNote } from './removeTrailingNote';
 import { parseReply } from './replies';
 import { markSections } from './sections';
@@ -29,12 +31,12 @@ function readEntry(text: string, lineAttendance: Attendance = 'coming'): NameLis
   return { text: name, skipReason: attendance === 'coming' ? null : attendance };
 }
 
-function readEntries({ text, skipReason, nameCells, attendance }: ListLine): NameListEntry[] {
+function readEntries({ text, skipReason, isTableCell, attendance }: ListLine): NameListEntry[] {
   if (skipReason) return [{ text, skipReason }];
   if (isEmptySlot(text)) return [];
-  if (nameCells?.length === 0 || cleanName(text) === '') return [{ text, skipReason: 'noName' }];
-  const items = nameCells ?? splitAtSeparators(text);
-  return items.filter((item) => !isEmptySlot(item)).map((item) => readEntry(item, attendance));
+  if (cleanName(text) === '') return [{ text, skipReason: 'noName' }];
+  const items = isTableCell ? [text] : splitAtSeparators(text);
+  return items.map((item) => readEntry(item, attendance));
 }
 
 function markDuplicates(entries: NameListEntry[]): NameListEntry[] {
@@ -50,9 +52,12 @@ function markDuplicates(entries: NameListEntry[]): NameListEntry[] {
 
 /** Finds the names in text copied from a chat, a note, a spreadsheet or an e-mail, in linear time. */
 export function parseNameList(text: string): NameList {
-  const lines = markTitles(markSections(readLines(text.replace(LINE_BREAK, '\n'))));
+  const lines = readLines(normalizeChatText(text.replace(LINE_BREAK, '\n')));
+  const markedLines = markTitles(markSections(normalizeNumbering(lines)));
+  const entries = markDuplicates(markedLines.flatMap(readEntries));
+
   const nameList: NameList = { names: [], skippedLines: [] };
-  for (const entry of markDuplicates(lines.flatMap(readEntries))) {
+  for (const entry of entries) {
     if (entry.skipReason) nameList.skippedLines.push({ text: entry.text, reason: entry.skipReason });
     else nameList.names.push(entry.text);
   }

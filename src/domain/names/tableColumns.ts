@@ -1,38 +1,30 @@
+import { compact } from 'es-toolkit';
+
 import { cleanName } from './cleanName';
-import {
-  getAttendance,
-  isAttendanceHeader,
-  isAttributeKeyword,
-  isFamilyNameHeader,
-  isFullNameHeader,
-  isGivenNameHeader,
-  isGroupKeyword,
-  isPersonHeader,
-} from './keywords';
-import { removeTrailingNote } from './removeTrailingNote';
+import { getAttendance, isAttributeKeyword, isHeadingKeyword } from './keywords';
+import { createGridReader, createPersonReader, type RowReader } from './tableRows';
+import type { ListLine } from './types';
 
-export type TableLayout = {
-  nameIndexes: Set<number>;
-  /** Whether the name columns are the parts of one name, in the order of `nameIndexes`. */
-  joinsNames: boolean;
-  attendanceIndex?: number;
-};
-
+/** `cells` holds the non-empty cells. */
 type Column = { index: number; cells: string[] };
 
 const KANJI = /[一-鿿]/;
 const KANA_ONLY = /^[ぁ-ゖァ-ーｦ-ﾟ ]+$/;
+const MIN_NAME_PART_FILL_RATIO = 0.75;
 
 function holdsForMost(cells: string[], predicate: (cell: string) => boolean): boolean {
-  return cells.filter(predicate).length > cells.length / 2;
+  return cells.length > 0 && cells.filter(predicate).length >= cells.length / 2;
 }
 
 export function canBeName(cell: string): boolean {
   const name = cleanName(cell);
-  return name !== '' && !isAttributeKeyword(name) && getAttendance(name) === undefined;
+  return name !== '' && !isAttributeKeyword(name) && !isHeadingKeyword(name);
 }
 
-/** Returns the non-empty cells of each column that has any. */
+export function isNameColumn(cells: string[]): boolean {
+  return holdsForMost(compact(cells), canBeName);
+}
+
 export function getColumns(rows: string[][]): Column[] {
   const columns: Column[] = [];
   for (const row of rows) {
@@ -41,77 +33,56 @@ export function getColumns(rows: string[][]): Column[] {
       if (cell !== '') columns[index].cells.push(cell);
     });
   }
-  return columns.filter((column) => column.cells.length > 0);
-}
-
-function findNameIndexes(headers: string[]): number[] {
-  const familyIndex = headers.findIndex(isFamilyNameHeader);
-  const givenIndex = headers.findIndex(isGivenNameHeader);
-  const fullIndex = headers.findIndex(isFullNameHeader);
-  if (familyIndex !== -1 && givenIndex !== -1) {
-    return KANJI.test(headers[familyIndex]) ? [familyIndex, givenIndex] : [givenIndex, familyIndex];
-  }
-  if (familyIndex !== -1 && /^name$/i.test(headers[fullIndex])) return [fullIndex, familyIndex];
-
-  // After a name, as in "Mira, Player", the word is a role.
-  const personIndex = headers.findIndex(isPersonHeader);
-  const isRole = headers.slice(0, personIndex).some(canBeName);
-  return [fullIndex, givenIndex, familyIndex, isRole ? -1 : personIndex]
-    .filter((index) => index !== -1)
-    .slice(0, 1);
-}
-
-/** Returns the layout that `row` declares, or undefined when it is not a header row. */
-export function parseHeader(row: string[]): TableLayout | undefined {
-  if (row.filter((cell) => cell !== '').length < 2) return undefined;
-  const headers = row.map((cell) => cleanName(removeTrailingNote(cell)));
-
-  const nameIndexes = findNameIndexes(headers);
-  if (nameIndexes.length > 0) {
-    const attendanceIndex = headers.findIndex(isAttendanceHeader);
-    return {
-      nameIndexes: new Set(nameIndexes),
-      joinsNames: true,
-      attendanceIndex: attendanceIndex === -1 ? undefined : attendanceIndex,
-    };
-  }
-  const hasColumnPerGroup = row.every((cell) => cell === '' || isGroupKeyword(cell));
-  return hasColumnPerGroup ? { nameIndexes: new Set(row.keys()), joinsNames: false } : undefined;
+  return columns;
 }
 
 function hasFullNames({ cells }: Column): boolean {
   return holdsForMost(cells, (cell) => cleanName(cell).includes(' '));
 }
 
-function hasDistinctCells({ cells }: Column): boolean {
-  return new Set(cells).size > cells.length / 2;
+/** Leaves out columns of repeated values, such as a class, and the kana readings of kanji names. */
+function findNameColumns(columns: Column[]): Column[] {
+  const textColumns = columns.filter(({ cells }) => isNameColumn(cells));
+  const distinctColumns = textColumns.filter(({ cells }) => new Set(cells).size > cells.length / 2);
+  if (distinctColumns.length === 0) return textColumns.slice(0, 1);
+  if (!distinctColumns[0].cells.some((cell) => KANJI.test(cell))) return distinctColumns;
+  return distinctColumns.filter(({ cells }) => !cells.every((cell) => KANA_ONLY.test(cell)));
 }
 
-function isReadingOf(column: Column, nameColumn: Column): boolean {
-  return (
-    column.cells.every((cell) => KANA_ONLY.test(cell)) && nameColumn.cells.some((cell) => KANJI.test(cell))
+function findAttendanceIndex(columns: Column[]): number {
+  const replyColumns = columns.filter(({ cells }) =>
+    holdsForMost(cells, (cell) => getAttendance(cell) !== undefined),
   );
+  return replyColumns.length === 1 ? replyColumns[0].index : -1;
 }
 
-/**
- * Finds the name columns of a table without a header: the first column of names, and those that resemble
- * it. Two adjacent columns of single words are the two parts of a name.
- */
-export function inferLayout(rows: string[][]): TableLayout {
-  const nameColumns = getColumns(rows).filter(
-    (column) => holdsForMost(column.cells, canBeName) && hasDistinctCells(column),
-  );
-  if (nameColumns.length === 0) return { nameIndexes: new Set(), joinsNames: false };
+/** Two adjacent columns of single words are the parts of a name, unless the second is sparse or ends early. */
+function areNameParts(columns: Column[], lastRow: string[]): boolean {
+  if (columns.length !== 2 || columns.some(hasFullNames)) return false;
+  const [left, right] = columns;
+  const isFilled = right.cells.length >= left.cells.length * MIN_NAME_PART_FILL_RATIO;
+  const endsEarly = right.cells.length < left.cells.length && !lastRow.at(right.index);
+  return right.index === left.index + 1 && isFilled && !endsEarly;
+}
 
-  const [firstColumn] = nameColumns;
-  const expectsFullNames = hasFullNames(firstColumn);
-  const columns = nameColumns.filter(
-    (column) => hasFullNames(column) === expectsFullNames && !isReadingOf(column, firstColumn),
-  );
-  const joinsNames =
-    !expectsFullNames &&
-    columns.length === 2 &&
-    columns[1].index === firstColumn.index + 1 &&
-    columns[1].cells.length === firstColumn.cells.length;
-  return { nameIndexes: new Set(columns.map((column) => column.index)), joinsNames };
+/** Chooses the name columns of a table that has no header. */
+export function inferRowReader(rows: string[][]): RowReader {
+  const columns = getColumns(rows);
+  const nameColumns = findNameColumns(columns);
+  if (nameColumns.length < 2 || areNameParts(nameColumns, rows[rows.length - 1])) {
+    return createPersonReader(
+      nameColumns.map(({ index }) => index),
+      findAttendanceIndex(columns),
+    );
+  }
+
+  // A column unlike the first probably holds notes. Its cells are reported, since they may be names.
+  const expectsFullNames = hasFullNames(nameColumns[0]);
+  const gridColumns = new Map<number, Partial<ListLine>>();
+  for (const column of nameColumns) {
+    gridColumns.set(column.index, {
+      skipReason: hasFullNames(column) === expectsFullNames ? null : 'noName',
+    });
+  }
+  return createGridReader(gridColumns);
 }

@@ -1,82 +1,71 @@
-import { dsvFormat, tsvFormatValue, tsvParseRows } from 'd3-dsv';
+import { dsvFormat, tsvParseRows } from 'd3-dsv';
+import { compact } from 'es-toolkit';
 
 import { cleanName } from './cleanName';
-import { getAttendance } from './keywords';
 import { normalizeName } from './normalizeName';
-import { canBeName, getColumns, inferLayout, parseHeader, type TableLayout } from './tableColumns';
+import { canBeName, getColumns, inferRowReader } from './tableColumns';
+import { findGroupHeader, findNameHeader } from './tableHeader';
+import { hasSeveralCells, type RowReader } from './tableRows';
 import type { ListLine } from './types';
 
 // Word processors and note apps put a tab after the marker of a list item.
-const TAB_AFTER_MARKER = /^([\t ]*(?:\(?\w{1,3}[.)]|[-*•◦▪⁃·・●o§\uf0a7\uf0b7]))\t(?=[^\t\n]+$)/gm;
+const TAB_AFTER_MARKER = /^([\t ]*(?:\(?(?:\d{1,4}|[a-z])[.)]|[-*•◦▪⁃·・●§\uf0a7\uf0b7]))\t(?=[^\t\n]+$)/gm;
 const TSV_CELL = /("(?:[^"\t]|"")*"(?=[\t\n]|$))|[^\t\n]+/g;
+const CSV_CELL = /("(?:[^"]|"")*"(?=[,;\n]|$))|[^,;\n]+/g;
 const CSV_DELIMITERS = [',', ';'];
 
 function normalizeRows(rows: string[][]): string[][] {
   return rows.map((row) => row.map(normalizeName)).filter((row) => row.some((cell) => cell !== ''));
 }
 
-function parseTsv(text: string): string[][] {
-  // An unpaired quote at the start of a cell would otherwise consume the rows below it.
-  const escapedText = text.replace(
-    TSV_CELL,
-    (cell, quotedCell?: string) => quotedCell ?? tsvFormatValue(cell),
-  );
-  return normalizeRows(tsvParseRows(escapedText));
+/** Pads each cell that is not properly quoted, since an unpaired opening quote consumes the rows below it. */
+function escapeStrayQuotes(text: string, cellPattern: RegExp): string {
+  return text.replace(cellPattern, (cell, quotedCell?: string) => quotedCell ?? cell.replace(/^"/, ' "'));
 }
 
-/** Commas separate names, unless a header or a column without names shows that they separate cells. */
+/** Commas separate names, unless a "Name" header or a column without names shows that they separate cells. */
 function isCsvTable(rows: string[][]): boolean {
-  if (rows.length < 2) return false;
-  if (rows.slice(0, -1).some(parseHeader)) return true;
-  if (rows.some((row) => row.length < 2 || row.length !== rows[0].length)) return false;
-  return getColumns(rows).some(({ cells }) => cells.length === rows.length && !cells.some(canBeName));
+  const headerIndex = findNameHeader(rows)?.rowIndex ?? -1;
+  if (headerIndex !== -1 && rows[headerIndex].some((cell) => /name|名/i.test(cell))) return true;
+
+  const body = rows.slice(headerIndex + 1);
+  const isRectangular = body.every((row) => hasSeveralCells(row) && row.length === body[0].length);
+  if (rows.length < 2 || !isRectangular || body[0][0].startsWith('【')) return false;
+  return getColumns(body).some(({ cells }) => cells.length === body.length && !cells.some(canBeName));
 }
 
 function parseRows(text: string): string[][] {
-  if (/\S *\t/.test(text)) return parseTsv(text);
-  const lines = text.split('\n');
+  if (/\S *\t/.test(text)) return normalizeRows(tsvParseRows(escapeStrayQuotes(text, TSV_CELL)));
   for (const delimiter of CSV_DELIMITERS.filter((candidate) => text.includes(candidate))) {
-    const format = dsvFormat(delimiter);
-    const rows = normalizeRows(lines.flatMap((line) => format.parseRows(line)));
+    const rows = normalizeRows(dsvFormat(delimiter).parseRows(escapeStrayQuotes(text, CSV_CELL)));
     if (isCsvTable(rows)) return rows;
   }
-  return normalizeRows(lines.map((line) => [line]));
+  return normalizeRows(text.split('\n').map((line) => [line]));
 }
 
-function getFilledCells(row: string[]): string[] {
-  return row.filter((cell) => cell !== '');
+function readEveryCell(row: string[]): ListLine[] {
+  return compact(row).map((text) => ({ text, skipReason: null }));
 }
 
-function readPlainRow(row: string[]): ListLine {
-  const cells = getFilledCells(row);
-  return { text: cells.join(' '), skipReason: null, nameCells: cells.length > 1 ? cells : undefined };
+function readTableRow(row: string[], readRow: RowReader): ListLine[] {
+  const text = compact(row).join(' ');
+  // A cell alone in its row may be a title or a heading, but "Voss, Mira" must stay one name.
+  if (row.length === 1 || (!hasSeveralCells(row) && !text.includes(','))) return readEveryCell(row);
+  const lines = readRow(row).filter((line) => cleanName(line.text) !== '');
+  return lines.length > 0 ? lines : [{ text, skipReason: 'noName' }];
 }
 
-function readTableRow(row: string[], { nameIndexes, joinsNames, attendanceIndex }: TableLayout): ListLine {
-  const line = readPlainRow(row);
-  if (!line.nameCells) return line;
-  const cells = joinsNames
-    ? [
-        Array.from(nameIndexes, (index) => row.at(index) ?? '')
-          .join(' ')
-          .trim(),
-      ]
-    : row.filter((_cell, index) => nameIndexes.has(index));
-  const attendance = attendanceIndex === undefined ? undefined : getAttendance(row.at(attendanceIndex) ?? '');
-  return { ...line, nameCells: cells.filter((cell) => cleanName(cell) !== ''), attendance };
-}
-
-/** Splits `text` into normalized lines, and finds the name cells of those that are table rows. */
+/** Splits `text` into normalized lines. A table gives one line for each name, without its other columns. */
 export function readLines(text: string): ListLine[] {
   const rows = parseRows(text.replace(TAB_AFTER_MARKER, '$1 '));
   const tableRows = rows.filter((row) => row.length > 1);
-  if (tableRows.length < 2) return rows.map(readPlainRow);
+  if (tableRows.length < 2 || !tableRows.some(hasSeveralCells)) return rows.flatMap(readEveryCell);
 
-  let layout = inferLayout(tableRows);
-  return rows.map((row) => {
-    const declaredLayout = parseHeader(row);
-    if (!declaredLayout) return readTableRow(row, layout);
-    layout = declaredLayout;
-    return { text: getFilledCells(row).join(' '), skipReason: 'heading' };
+  const header = findNameHeader(rows) ?? findGroupHeader(rows);
+  const headerIndex = header?.rowIndex ?? -1;
+  const readRow = header?.readRow ?? inferRowReader(tableRows);
+  return rows.flatMap((row, index): ListLine[] => {
+    if (index > headerIndex) return readTableRow(row, readRow);
+    return [{ text: compact(row).join(' '), skipReason: index === headerIndex ? 'heading' : 'title' }];
   });
 }

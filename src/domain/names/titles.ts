@@ -1,6 +1,8 @@
+import { partition } from 'es-toolkit';
+
 import { cleanName } from './cleanName';
 import { exceedsNameLength } from './length';
-import { canStartList, isListItem } from './markers';
+import { canStartList, isEmptySlot, isListItem, isNumbered, removeTrailingSymbols } from './markers';
 import { removeTrailingNote } from './removeTrailingNote';
 import { isSentence } from './sentences';
 import { splitAtSeparators } from './separators';
@@ -11,26 +13,29 @@ const WEEKDAY =
 const DATE_WITH_MONTH_NAME =
   /\b\d{1,2}(?:st|nd|rd|th)? (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|(?:t?em|o)ber)?\b|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6} \d{1,2}(?![\d:])/i;
 const NUMERIC_DATE = /\d{1,4}\/\d{1,2}|\d{1,2}月\d{1,2}日|\b\d{1,4}[.-]\d{1,2}[.-]\d/;
-const TIME = /\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}[:h]\d\d|\d{1,2}時/i;
+const TIME = /\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}[:h]\d\d|\d{1,2}時半?(?:集合|開始)?/i;
 const PRICE_OR_CAPACITY = /[$£€¥]\d|\d(?:[円名人€]| (?:players|spots|places)(?: left| max| needed)?)/i;
 const ACTIVITY =
-  /\b(?:futsal|soccer|footy|(?:foot|basket|volley|hand|net)ball|badminton|tennis|hockey|practice|training|game|match|sign[ -]?up|\d[ -]a[ -]side|\dv\d)\b|フットサル|サッカー|(?:バスケ(?:ット)?|バレー)(?:ボール)?|バドミントン|テニス|練習|試合|大会/i;
+  /\b(?:futsal|soccer|footy|(?:foot|basket|volley|hand|net)ball|badminton|tennis|hockey|practice|training|sign[ -]?up|\d[ -]a[ -]side|\dv\d)\b|フットサル|サッカー|(?:バスケ(?:ット)?|バレー)(?:ボール)?|バドミントン|テニス|練習|試合|大会/i;
 // Case-sensitive, because Hall, Park, Court and Field are family names.
 const VENUE = /\b(?:hall|park|court|field|[Gg]ym|[Pp]itch)\b|体育館|コート|公園|グラウンド/;
-const LIST_WORD = /\b(?:list|roster|players|attendance)\b|参加者|メンバー|名簿|出欠/;
+const LIST_WORD = /\b(?:list|roster|players|attendance|game|match)\b|参加者|メンバー|名簿|出欠/i;
 
-// Sunday, May and June are also names, so a day needs a second detail to make a title.
-const DAY_DETAILS = [WEEKDAY, DATE_WITH_MONTH_NAME];
 const UNAMBIGUOUS_DETAILS = [NUMERIC_DATE, TIME, PRICE_OR_CAPACITY, ACTIVITY];
-const EVENT_DETAILS = [...DAY_DETAILS, ...UNAMBIGUOUS_DETAILS, VENUE, LIST_WORD];
-const EVENT_EMOJI = /^[📍📅📆🗓⏰🕐-🕧🏟💰💵💶💷]/u;
+const TITLE_DETAILS = [...UNAMBIGUOUS_DETAILS, VENUE, LIST_WORD];
+// Sunday, May and June are also names, so a day counts only beside another detail.
+const EVENT_DETAILS = [...TITLE_DETAILS, WEEKDAY, DATE_WITH_MONTH_NAME];
+const EVENT_LINE = /^[📍📅📆🗓🏟]|体育館$/u;
+const NUMBERED_ITEM_OR_LABEL = /^\d{1,4}[.)](?!\d)|[:：]$/;
 
-const MAX_UNRECOGNIZED_TITLE_COUNT = 2;
+// How far the items of a list must outnumber unmarked lines before those stop counting as names.
+const MIN_ITEMS_PER_POSSIBLE_NAME = 3;
 
 /** Tests for a line that cannot be a name, wherever it stands. */
 function describesEvent(line: string): boolean {
-  if (EVENT_EMOJI.test(line)) return true;
-  const text = removeTrailingNote(line).normalize('NFKC');
+  if (NUMBERED_ITEM_OR_LABEL.test(line)) return false;
+  if (EVENT_LINE.test(line)) return true;
+  const text = removeTrailingNote(removeTrailingSymbols(line)).normalize('NFKC');
   const details = EVENT_DETAILS.filter((detail) => detail.test(text));
   if (details.length === 0) return false;
   if (details.length === 1) {
@@ -39,26 +44,43 @@ function describesEvent(line: string): boolean {
   return splitAtSeparators(text).every((item) => details.some((detail) => detail.test(item)));
 }
 
-function resemblesTitle({ text, skipReason }: ListLine): boolean {
-  if (skipReason === 'title' || exceedsNameLength(text) || isSentence(text)) return true;
-  return EVENT_DETAILS.some((detail) => detail.test(text.normalize('NFKC')));
+function resemblesTitle(text: string): boolean {
+  if (exceedsNameLength(text) || isSentence(text)) return true;
+  return TITLE_DETAILS.some((detail) => detail.test(text.normalize('NFKC')));
 }
 
-/** Counts the lines that introduce a numbered or bulleted list or a table; 0 when they may be names. */
+function countPossibleNames(lines: ListLine[]): number {
+  return lines
+    .flatMap((line) => (line.skipReason ? [] : splitAtSeparators(line.text)))
+    .filter((item) => cleanName(item) !== '' && !resemblesTitle(item)).length;
+}
+
+/** "-----" and "£5 each" start with a bullet and a number, but are not items. */
+function isNameItem({ text, skipReason }: ListLine): boolean {
+  if (skipReason || !isListItem(text)) return false;
+  if (cleanName(text) === '') return isEmptySlot(text);
+  return canStartList(text) || !PRICE_OR_CAPACITY.test(text);
+}
+
+/** Counts the lines that introduce a numbered or bulleted list; 0 when they may be names. */
 function countIntroductionLines(lines: ListLine[]): number {
-  const items = lines.filter((line) => !line.skipReason && (line.nameCells ?? isListItem(line.text)));
-  if (items.length === 0) return 0;
-  const [firstItem] = items;
-  if (firstItem.attendance === 'waitingList' || firstItem.attendance === 'notComing') return 0;
+  const [items, otherLines] = partition(lines, isNameItem);
+  const firstItem = items.at(0);
+  if (!firstItem || !canStartList(firstItem.text) || (firstItem.attendance ?? 'coming') !== 'coming')
+    return 0;
+
+  // Symbols before only some of the names are annotations, not bullets.
+  if (!isNumbered(firstItem.text)) {
+    const laterLines = otherLines.slice(lines.indexOf(firstItem));
+    if (items.length < countPossibleNames(laterLines) * MIN_ITEMS_PER_POSSIBLE_NAME) return 0;
+  }
 
   const lineCount = lines.findIndex((line) => line === firstItem || line.skipReason === 'heading');
-  const isTableWithHeader = firstItem.nameCells !== undefined && lines[lineCount] !== firstItem;
-  if (!isTableWithHeader && !canStartList(firstItem.text)) return 0;
-
-  const introduction = lines.slice(0, lineCount).filter((line) => cleanName(line.text) !== '');
-  const unrecognizedCount = introduction.filter((line) => !resemblesTitle(line)).length;
-  const maxCount = unrecognizedCount < introduction.length ? MAX_UNRECOGNIZED_TITLE_COUNT : 1;
-  return unrecognizedCount <= maxCount && unrecognizedCount < items.length ? lineCount : 0;
+  const introduction = lines.slice(0, lineCount);
+  const nameCount = countPossibleNames(introduction);
+  const hasTitle = introduction.some((line) => line.skipReason === 'title' || resemblesTitle(line.text));
+  const minItemCount = hasTitle || nameCount === 1 ? nameCount + 1 : nameCount * MIN_ITEMS_PER_POSSIBLE_NAME;
+  return items.length >= Math.max(2, minItemCount) ? lineCount : 0;
 }
 
 function markTitle(line: ListLine): ListLine {
@@ -68,7 +90,7 @@ function markTitle(line: ListLine): ListLine {
 /** Marks the lines that describe the event, and those that introduce the list. */
 export function markTitles(lines: ListLine[]): ListLine[] {
   const markedLines = lines.map((line) =>
-    !line.nameCells && describesEvent(line.text) ? markTitle(line) : line,
+    !line.isTableCell && describesEvent(line.text) ? markTitle(line) : line,
   );
   const introductionLineCount = countIntroductionLines(markedLines);
   return markedLines.map((line, index) => (index < introductionLineCount ? markTitle(line) : line));

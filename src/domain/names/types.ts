@@ -7,8 +7,8 @@ export type Attendance = 'coming' | 'waitingList' | 'notComing';
 
 /** A non-blank line of pasted text, as the parsing steps pass it on. */
 export type ListLine = NameListEntry & {
-  /** The cells of a table row that hold one name each. They are not split further. */
-  nameCells?: string[];
+  /** A table cell holds one name, so it is neither split nor taken for a heading. */
+  isTableCell?: boolean;
   /** Set by the line's section, label or attendance column. */
   attendance?: Attendance;
 };
