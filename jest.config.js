@@ -32,7 +32,12 @@ module.exports = {
   // The first render in a test file loads React Native, which is slow without a transform cache.
   testTimeout: 120_000,
   projects: [
-    { ...sharedConfig, displayName: 'logic', testMatch: ['**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      transform: { '\\.(mjs|js|ts)$': 'babel-jest' },
+    },
     createUiProject('ios'),
     createUiProject('android'),
   ],

@@ -1,0 +1,90 @@
+import { partition } from 'es-toolkit';
+
+import { MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '@/domain/limits';
+import { countCodePoints, getNameKey } from '@/domain/names/normalizeName';
+import { parseNameList, type SkipReason } from '@/domain/names/parseNameList';
+import { removeTrailingNote } from '@/domain/names/removeTrailingNote';
+import type { Member } from '@/domain/roster/types';
+
+/** One row of the paste preview. */
+export type PasteRow = {
+  /** Stays the same while other lines of the text change. */
+  id: string;
+  name: string;
+  /** The member that `name` refers to, or null for a new person. */
+  member: Member | null;
+  skipReason: SkipReason | null;
+  isSelected: boolean;
+};
+
+/** The user's changes to one row. A corrected name is taken literally, with any bracketed note. */
+export type PasteRowEdit = { isSelected: boolean; correctedName?: string };
+
+/** A code point is one or two UTF-16 units, so code points are counted only between those bounds. */
+export function isPasteTooLong(text: string): boolean {
+  if (text.length <= MAX_PASTE_LENGTH) return false;
+  return text.length > 2 * MAX_PASTE_LENGTH || countCodePoints(text) > MAX_PASTE_LENGTH;
+}
+
+function indexMembersByName(members: Member[]): Map<string, Member> {
+  return new Map(members.map((member) => [getNameKey(member.name), member]));
+}
+
+/** Parses `text` into rows: new names first, then existing members, then skipped lines. */
+export function createPasteRows(text: string, members: Member[]): PasteRow[] {
+  const memberByNameKey = indexMembersByName(members);
+  const occurrenceCountByName = new Map<string, number>();
+
+  function createRow(name: string, skipReason: SkipReason | null): PasteRow {
+    const occurrenceCount = (occurrenceCountByName.get(name) ?? 0) + 1;
+    occurrenceCountByName.set(name, occurrenceCount);
+    const member =
+      memberByNameKey.get(getNameKey(name)) ??
+      memberByNameKey.get(getNameKey(removeTrailingNote(name))) ??
+      null;
+    // A member's name can exceed the length limit only through its note, which is not stored.
+    const isSelected = skipReason === null || (skipReason === 'tooLong' && member !== null);
+    return { id: `${occurrenceCount}:${name}`, name, member, skipReason, isSelected };
+  }
+
+  const { names, skippedLines } = parseNameList(text);
+  const nameRows = names.map((name) => createRow(name, null));
+  const [newRows, memberRows] = partition(nameRows, (row) => row.member === null);
+  return [...newRows, ...memberRows, ...skippedLines.map((line) => createRow(line.text, line.reason))];
+}
+
+/** True when the row cannot be selected until its name is corrected. */
+export function requiresCorrection({ skipReason }: PasteRow): boolean {
+  return skipReason === 'tooLong' || skipReason === 'duplicate';
+}
+
+/** Applies the edits, then checks length and duplicates again, since an edit can cause or resolve either. */
+export function applyPasteEdits(
+  rows: PasteRow[],
+  editByRowId: ReadonlyMap<string, PasteRowEdit>,
+  members: Member[],
+): PasteRow[] {
+  const memberByNameKey = indexMembersByName(members);
+  const selectedNameKeys = new Set<string>();
+
+  function applyEdit(row: PasteRow): PasteRow {
+    const edit = editByRowId.get(row.id);
+    if (!edit) return row;
+    const { isSelected, correctedName } = edit;
+    if (correctedName === undefined) return { ...row, isSelected };
+    const member = memberByNameKey.get(getNameKey(correctedName)) ?? null;
+    return { id: row.id, name: correctedName, member, skipReason: null, isSelected };
+  }
+
+  function validateRow(row: PasteRow): PasteRow {
+    const storedName = row.member?.name ?? row.name;
+    if (countCodePoints(storedName) > MAX_NAME_LENGTH)
+      return { ...row, skipReason: 'tooLong', isSelected: false };
+    const nameKey = getNameKey(storedName);
+    if (selectedNameKeys.has(nameKey)) return { ...row, skipReason: 'duplicate', isSelected: false };
+    if (row.isSelected) selectedNameKeys.add(nameKey);
+    return requiresCorrection(row) ? { ...row, skipReason: null } : row;
+  }
+
+  return rows.map(applyEdit).map(validateRow);
+}
