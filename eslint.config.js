@@ -85,7 +85,8 @@ module.exports = defineConfig(
   restrictLayer('theme', ['domain']),
   restrictLayer('i18n', ['domain']),
   restrictLayer('components', UI_DEPENDENCIES),
-  restrictLayer('screens', [...UI_DEPENDENCIES, 'components']),
+  restrictLayer('hooks', [...UI_DEPENDENCIES, 'components']),
+  restrictLayer('screens', [...UI_DEPENDENCIES, 'components', 'hooks']),
   {
     files: TEST_FILES,
     ignores: ['test/fixtures/**'],

@@ -1,0 +1,37 @@
+import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { layout } from '@/theme/metrics';
+
+import { Dialog, type DialogContent } from './Dialog';
+
+type ShowDialog = (content: DialogContent) => void;
+
+const DialogContext = createContext<ShowDialog | null>(null);
+
+export function useDialog(): ShowDialog {
+  const showDialog = useContext(DialogContext);
+  if (!showDialog) throw new Error('useDialog requires a DialogHost');
+  return showDialog;
+}
+
+/**
+ * Wraps each route. The dialog is a view inside its route, because iOS cannot dismiss a native modal and the
+ * sheet that presents it at the same time.
+ */
+export function DialogHost({ children }: { children: ReactNode }) {
+  const [content, setContent] = useState<DialogContent | null>(null);
+  const showDialog = useCallback((newContent: DialogContent) => {
+    Keyboard.dismiss();
+    setContent(newContent);
+  }, []);
+
+  return (
+    <DialogContext value={showDialog}>
+      <View aria-hidden={content !== null} collapsable={false} style={layout.fill}>
+        {children}
+      </View>
+      {content && <Dialog {...content} onClose={() => setContent(null)} />}
+    </DialogContext>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/i18n/useFormatters';
+import { useSelector } from '@/store/hooks';
+
+export function useProStatusLabel(): string {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { purchasedPro, proUntil } = useSelector((state) => state.entitlement);
+  const isProActive = useSelector((state) => state.isProActive);
+  if (purchasedPro) return t('pro.purchased');
+  return isProActive && proUntil ? t('pro.until', { time: formatTime(proUntil) }) : t('pro.unlock');
+}
