@@ -1,0 +1,28 @@
+import { useMemo, useState } from 'react';
+
+import {
+  applyPasteEdits,
+  createPasteRows,
+  isPasteTooLong,
+  type PasteRowEdit,
+} from '@/domain/paste/pasteRows';
+import type { Member } from '@/domain/roster/types';
+
+export function usePastePreview(members: Member[]) {
+  const [text, setText] = useState('');
+  const [editByRowId, setEditByRowId] = useState(new Map<string, PasteRowEdit>());
+  const parsedRows = useMemo(
+    () => (isPasteTooLong(text) ? [] : createPasteRows(text, members)),
+    [text, members],
+  );
+  const rows = useMemo(
+    () => applyPasteEdits(parsedRows, editByRowId, members),
+    [parsedRows, editByRowId, members],
+  );
+
+  function editRow(rowId: string, edit: PasteRowEdit): void {
+    setEditByRowId((edits) => new Map(edits).set(rowId, { ...edits.get(rowId), ...edit }));
+  }
+
+  return { text, setText, rows, editRow };
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { getPresentMembers } from '@/domain/roster/members';
+import { MIN_TEAM_COUNT } from '@/domain/teams/teamCount';
+import { useAppNavigation } from '@/navigation/routes';
+import { useSelector } from '@/store/hooks';
+import { selectRoster } from '@/store/selectors';
+
+export function SplitTeamsButton({ rosterId }: { rosterId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hasTooFewPresent = useSelector(
+    (state) => getPresentMembers(selectRoster(state, rosterId)).length < MIN_TEAM_COUNT,
+  );
+  return (
+    <>
+      {hasTooFewPresent && (
+        <Text variant="caption" color="onSurfaceVariant" isCentered>
+          {t('roster.tooFewPresent')}
+        </Text>
+      )}
+      <Button
+        variant="primary"
+        icon="shuffle"
+        label={t('roster.splitTeams')}
+        isDisabled={hasTooFewPresent}
+        onPress={() => navigation.navigate('SplitSettingsSheet', { rosterId })}
+      />
+    </>
+  );
+}
