@@ -1,8 +1,7 @@
 // Renders the icon and splash PNGs that app.json names from assets/logo.svg.
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-import { chromium } from 'playwright-core';
+import { launchChromium } from './launchChromium';
 
 type ImageSpec = {
   fileName: string;
@@ -76,15 +75,9 @@ function buildHtml(logoSvg: string, { backgroundColor, fillColors, logoScale }: 
     ${logoSvg}`;
 }
 
-function findChromiumPath(): string {
-  const configuredPath: unknown = process.env.CHROMIUM_PATH;
-  if (typeof configuredPath === 'string') return configuredPath;
-  return execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-}
-
 async function renderImages(): Promise<void> {
   const logoSvg = readFileSync('assets/logo.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX } });
     for (const imageSpec of IMAGE_SPECS) {
