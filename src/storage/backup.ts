@@ -29,7 +29,7 @@ export function parseBackup(fileText: string): BackupResult {
   if (text === '') return { error: 'empty' };
 
   const [syntaxError, json] = attempt((): unknown => JSON.parse(text));
-  if (syntaxError) return { error: text.includes(BACKUP_FORMAT) ? 'truncated' : 'foreign' };
+  if (syntaxError) return { error: text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'foreign' };
 
   const header = headerSchema.safeParse(json);
   if (!header.success) return { error: 'foreign' };

@@ -1,9 +1,9 @@
 import { compact, sum } from 'es-toolkit';
 import type { z } from 'zod';
 
-import type { Entitlement } from '@/domain/entitlement';
+import { DEFAULT_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
 import type { Roster } from '@/domain/roster/types';
-import type { Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { KeyValueStorage } from '@/services/types';
 
 import { ENTITLEMENT_KEY, getRosterId, getRosterKey, isRosterKey, SETTINGS_KEY } from './keys';
@@ -20,8 +20,17 @@ export type UnreadableData = {
   isKeyListUnreadable: boolean;
 };
 
-/** The values that one `load` call read. A missing, unreadable or already loaded value is left out. */
-type LoadedValues = { rosters: Roster[]; settings?: Settings; entitlement?: Entitlement };
+/** The values that one `load` call added. An unreadable or already loaded value is left out. */
+export type LoadedValues = {
+  rosters: Roster[];
+  settings?: Settings;
+  entitlement?: Entitlement;
+  /** True when this call was the first to list the keys, and found no roster from an earlier run. */
+  wasEmptyAtStart: boolean;
+};
+
+/** `value` is undefined when `key` is absent or unreadable. */
+type ReadResult<T> = { key: string; isReadable: boolean; byteCount: number; value?: T };
 
 export type Database = ReturnType<typeof createDatabase>;
 
@@ -31,55 +40,72 @@ export function createDatabase(storage: KeyValueStorage, onFlush: (isSaved: bool
   // Keys whose current value is in memory. `load` skips them, since storage may lag behind.
   const loadedKeys = new Set<string>();
   const unreadableKeys = new Set<string>();
+  // Only rosters count towards the limit, so that a full export fits on a phone with any settings.
   const byteCountByKey = new Map<string, number>();
-  let isKeyListUnreadable = false;
+  let hasListedKeys = false;
 
   function markLoaded(key: string, byteCount: number): void {
     loadedKeys.add(key);
     unreadableKeys.delete(key);
-    byteCountByKey.set(key, byteCount);
+    if (isRosterKey(key)) byteCountByKey.set(key, byteCount);
   }
 
-  async function listRosterKeys(): Promise<string[]> {
+  /** Resolves to the roster keys that are not loaded yet, or to null when the keys cannot be listed. */
+  async function listUnloadedRosterKeys(): Promise<string[] | null> {
     try {
-      const keys = await storage.getAllKeys();
-      isKeyListUnreadable = false;
-      return [...new Set([...keys, ...unreadableKeys])].filter(isRosterKey);
+      const keys = hasListedKeys ? [...unreadableKeys] : await storage.getAllKeys();
+      return keys.filter((key) => isRosterKey(key) && !loadedKeys.has(key));
     } catch {
-      isKeyListUnreadable = true;
-      return [];
+      return null;
     }
   }
 
-  async function readValue<T>(key: string, schema: z.ZodType<T>): Promise<T | undefined> {
+  async function readValue<T>(key: string, schema: z.ZodType<T>): Promise<ReadResult<T>> {
     try {
       const text = await storage.getItem(key);
-      if (loadedKeys.has(key)) return undefined;
-      const value = text === null ? undefined : validateValue(JSON.parse(text), schema);
-      markLoaded(key, countUtf8Bytes(text ?? ''));
-      return value;
+      if (text === null) return { key, isReadable: true, byteCount: 0 };
+      const value = validateValue(JSON.parse(text), schema);
+      return { key, isReadable: true, byteCount: countUtf8Bytes(text), value };
     } catch {
-      if (!loadedKeys.has(key)) unreadableKeys.add(key);
-      return undefined;
+      return { key, isReadable: false, byteCount: 0 };
     }
   }
 
-  function readRoster(key: string): Promise<Roster | undefined> {
+  function readRoster(key: string): Promise<ReadResult<Roster>> {
     return readValue(
       key,
       rosterSchema.refine((roster) => roster.id === getRosterId(key)),
     );
   }
 
+  /** Records `result` and returns its value, unless its key was loaded, written or removed in the meantime. */
+  function commitRead<T>(result: ReadResult<T>, defaultValue?: T): T | undefined {
+    if (loadedKeys.has(result.key)) return undefined;
+    if (!result.isReadable) {
+      unreadableKeys.add(result.key);
+      return undefined;
+    }
+    markLoaded(result.key, result.byteCount);
+    return result.value ?? defaultValue;
+  }
+
   /** Reads each key separately, since one oversized row fails a whole `multiGet` on Android. */
   async function load(): Promise<LoadedValues> {
-    const rosterKeys = await listRosterKeys();
-    const [rosters, settings, entitlement] = await Promise.all([
-      Promise.all(rosterKeys.map(readRoster)),
+    const rosterKeys = await listUnloadedRosterKeys();
+    const [rosterResults, settingsResult, entitlementResult] = await Promise.all([
+      Promise.all((rosterKeys ?? []).map(readRoster)),
       readValue(SETTINGS_KEY, settingsSchema),
       readValue(ENTITLEMENT_KEY, entitlementSchema),
     ]);
-    return { rosters: compact(rosters), settings, entitlement };
+    // The user can edit, restore and delete during a retry, so results are committed after the last read.
+    const wasEmptyAtStart = !hasListedKeys && rosterKeys?.length === 0;
+    if (rosterKeys) hasListedKeys = true;
+    return {
+      wasEmptyAtStart,
+      rosters: compact(rosterResults.map((result) => commitRead(result))),
+      settings: commitRead(settingsResult, DEFAULT_SETTINGS),
+      entitlement: commitRead(entitlementResult, DEFAULT_ENTITLEMENT),
+    };
   }
 
   /** Saves all of `rosters`, or none when that would exceed the returned limit. */
@@ -117,13 +143,13 @@ export function createDatabase(storage: KeyValueStorage, onFlush: (isSaved: bool
   /** Rejects, removing nothing, when the keys cannot be listed. */
   async function removeAllKeys(): Promise<void> {
     const storedKeys = await storage.getAllKeys();
-    isKeyListUnreadable = false;
+    hasListedKeys = true;
     removeKeys([...storedKeys, ...loadedKeys, ...unreadableKeys]);
   }
 
   function getUnreadableData(): UnreadableData {
     const rosterIds = [...unreadableKeys].filter(isRosterKey).map(getRosterId);
-    return { rosterIds, valueCount: unreadableKeys.size, isKeyListUnreadable };
+    return { rosterIds, valueCount: unreadableKeys.size, isKeyListUnreadable: !hasListedKeys };
   }
 
   return {

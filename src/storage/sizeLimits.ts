@@ -23,7 +23,7 @@ export function findExcessHistoryIds(roster: Roster, keptEntryId: string): strin
   for (const entry of omitRecord(roster.history, keptEntryId).reverse()) {
     if (byteCount <= HISTORY_THRESHOLD_BYTES) break;
     excessIds.push(entry.id);
-    byteCount -= countUtf8Bytes(JSON.stringify(entry));
+    byteCount -= countUtf8Bytes(`${JSON.stringify(entry)},`);
   }
   return excessIds;
 }

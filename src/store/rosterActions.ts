@@ -3,7 +3,7 @@ import { omitRecord, upsertRecord } from '@/domain/roster/records';
 import { resolveRestorePlan, type RestoreItem } from '@/domain/roster/restorePlan';
 import type { RecordIdentity, Roster } from '@/domain/roster/types';
 
-import { selectRoster } from './selectors';
+import { selectRoster, selectStoredRosterIds } from './selectors';
 import type { ExceededLimit, StoreDependencies } from './state';
 
 export type RosterActions = ReturnType<typeof createRosterActions>;
@@ -31,8 +31,18 @@ export function createRosterActions({ getState, setState, database, services }: 
     setState({ rosters: omitRecord(getState().rosters, rosterId) });
   }
 
+  /** A roster previewed as new overwrites nothing: if its id may be in use, it is added as a copy. */
+  function preventOverwrite(item: RestoreItem): RestoreItem {
+    const state = getState();
+    const mayExist =
+      state.unreadableData.isKeyListUnreadable || selectStoredRosterIds(state).includes(item.roster.id);
+    return item.choice === null && mayExist ? { ...item, choice: 'keepBoth' } : item;
+  }
+
   function restoreRosters(plan: RestoreItem[]): ExceededLimit | null {
-    const exceededLimit = saveRosters(resolveRestorePlan(plan, getState().rosters, services.random.createId));
+    const exceededLimit = saveRosters(
+      resolveRestorePlan(plan.map(preventOverwrite), getState().rosters, services.random.createId),
+    );
     setState({ unreadableData: database.getUnreadableData() });
     return exceededLimit;
   }

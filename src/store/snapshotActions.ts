@@ -1,3 +1,5 @@
+import { attemptAsync } from 'es-toolkit';
+
 import { createRestorePlan } from '@/domain/roster/restorePlan';
 import type { Roster } from '@/domain/roster/types';
 import { createSnapshot } from '@/storage/snapshot';
@@ -15,20 +17,21 @@ export function createSnapshotActions(
   const snapshot = createSnapshot(services.snapshotFile);
   // The rosters at start or at the last snapshot. Any change replaces the array in the state.
   let baselineRosters: Roster[] | null = null;
+  let deleteCount = 0;
 
-  /** Offers the snapshot when the database has no roster, readable or not. */
+  function initializeSnapshotBaseline(): void {
+    baselineRosters ??= getState().rosters;
+  }
+
+  /** Offers the snapshot if it has rosters, unless it is deleted during the read. */
   async function loadSnapshotOffer(): Promise<void> {
-    const { rosters, unreadableData, isSnapshotUnreadable } = getState();
-    baselineRosters ??= rosters;
-    const isDatabaseEmpty =
-      rosters.length === 0 && unreadableData.rosterIds.length === 0 && !unreadableData.isKeyListUnreadable;
-    if (!isDatabaseEmpty && !isSnapshotUnreadable) return;
-    try {
-      const backup = await snapshot.readBackup();
-      setState({ snapshotOffer: backup?.rosters.length ? backup : null, isSnapshotUnreadable: false });
-    } catch {
-      setState({ isSnapshotUnreadable: true });
-    }
+    const initialDeleteCount = deleteCount;
+    const [readError, backup] = await attemptAsync(snapshot.readBackup);
+    if (deleteCount !== initialDeleteCount) return;
+    setState({
+      snapshotOffer: backup?.rosters.length ? backup : null,
+      isSnapshotUnreadable: readError !== null,
+    });
   }
 
   /** Replaces the snapshot after a change, unless it may hold the only readable copy of a roster. */
@@ -54,9 +57,10 @@ export function createSnapshotActions(
   }
 
   async function deleteSnapshot(): Promise<void> {
+    deleteCount++;
     setState({ snapshotOffer: null, isSnapshotUnreadable: false });
     await snapshot.deleteFiles();
   }
 
-  return { loadSnapshotOffer, saveSnapshot, restoreSnapshot, deleteSnapshot };
+  return { initializeSnapshotBaseline, loadSnapshotOffer, saveSnapshot, restoreSnapshot, deleteSnapshot };
 }

@@ -1,7 +1,8 @@
-import { pickBy } from 'es-toolkit';
+import { isEqual, pickBy } from 'es-toolkit';
 
 import { DEFAULT_ENTITLEMENT } from '@/domain/entitlement';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { LoadedValues } from '@/storage/database';
 
 import type { PreferenceActions } from './preferenceActions';
 import { selectHasUnreadableData } from './selectors';
@@ -20,41 +21,47 @@ function mergeStoredValue<T extends Record<string, unknown>>(
 export function createStorageActions(
   { getState, setState, database, services }: StoreDependencies,
   { refreshEntitlement }: PreferenceActions,
-  { loadSnapshotOffer, deleteSnapshot }: SnapshotActions,
+  { initializeSnapshotBaseline, loadSnapshotOffer, deleteSnapshot }: SnapshotActions,
 ) {
-  /** Adds the stored values that are not in memory yet to the state. */
-  async function loadData(): Promise<void> {
-    const loaded = await database.load();
-    const { rosters, settings, entitlement } = getState();
-    setState({
-      rosters: [...rosters, ...loaded.rosters],
-      settings: mergeStoredValue(loaded.settings, settings, DEFAULT_SETTINGS),
-      entitlement: mergeStoredValue(loaded.entitlement, entitlement, DEFAULT_ENTITLEMENT),
-      unreadableData: database.getUnreadableData(),
-    });
-    await loadSnapshotOffer();
-    setState({ isLoaded: true });
-    refreshEntitlement();
+  /** Adds `loaded` to the state, and saves the changes that stayed in memory while their keys were unread. */
+  function applyLoadedValues(loaded: LoadedValues): void {
+    const state = getState();
+    const settings = mergeStoredValue(loaded.settings, state.settings, DEFAULT_SETTINGS);
+    const entitlement = mergeStoredValue(loaded.entitlement, state.entitlement, DEFAULT_ENTITLEMENT);
+    if (loaded.settings && !isEqual(settings, loaded.settings)) database.saveSettings(settings);
+    if (loaded.entitlement && !isEqual(entitlement, loaded.entitlement))
+      database.saveEntitlement(entitlement);
+    // A new array counts as a change for the snapshot.
+    const rosters = loaded.rosters.length > 0 ? [...state.rosters, ...loaded.rosters] : state.rosters;
+    setState({ rosters, settings, entitlement, unreadableData: database.getUnreadableData() });
   }
 
-  /** Saves the changes that stayed in memory while their keys were unreadable. */
-  function savePreferences(): void {
-    database.saveSettings(getState().settings);
-    database.saveEntitlement(getState().entitlement);
+  /** Loads the stored values that are not in memory yet, and offers the snapshot if there is no roster. */
+  async function loadData(): Promise<void> {
+    const loaded = await database.load();
+    applyLoadedValues(loaded);
+    initializeSnapshotBaseline();
+    if (loaded.wasEmptyAtStart || getState().isSnapshotUnreadable) await loadSnapshotOffer();
+    setState({ isLoaded: true });
+    refreshEntitlement();
   }
 
   /** Resolves to true when everything is now readable. */
   async function retryUnreadableData(): Promise<boolean> {
     await loadData();
-    savePreferences();
     return !selectHasUnreadableData(getState());
   }
 
   async function discardUnreadableData(): Promise<void> {
+    const { rosters, settings, entitlement, unreadableData, isSnapshotUnreadable } = getState();
     database.removeUnreadableKeys();
-    savePreferences();
+    database.saveSettings(settings);
+    database.saveEntitlement(entitlement);
     setState({ unreadableData: database.getUnreadableData() });
-    if (getState().isSnapshotUnreadable) await deleteSnapshot();
+
+    const hasDiscardedLastRoster = rosters.length === 0 && unreadableData.rosterIds.length > 0;
+    if (isSnapshotUnreadable) await deleteSnapshot();
+    else if (hasDiscardedLastRoster) await loadSnapshotOffer();
   }
 
   /** Rejects when any key or file remains. */

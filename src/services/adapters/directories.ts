@@ -1,6 +1,9 @@
 import type { Directory } from 'expo-file-system';
 
+/** Reports a failure as a rejection, so that a caller that deletes several directories attempts them all. */
 export function deleteDirectory(directory: Directory): Promise<void> {
-  if (directory.exists) directory.delete();
-  return Promise.resolve();
+  return new Promise((resolve) => {
+    if (directory.exists) directory.delete();
+    resolve();
+  });
 }
