@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import { MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '@/domain/limits';
-import { countCodePoints, getNameKey } from '@/domain/names/normalizeName';
+import { countCodePoints, getNameKey, normalizeName } from '@/domain/names/normalizeName';
 import { parseNameList, type SkipReason } from '@/domain/names/parseNameList';
 import { removeTrailingNote } from '@/domain/names/removeTrailingNote';
 import type { Member } from '@/domain/roster/types';
@@ -50,7 +50,11 @@ export function createPasteRows(text: string, members: Member[]): PasteRow[] {
   const { names, skippedLines } = parseNameList(text);
   const nameRows = names.map((name) => createRow(name, null));
   const [newRows, memberRows] = partition(nameRows, (row) => row.member === null);
-  return [...newRows, ...memberRows, ...skippedLines.map((line) => createRow(line.text, line.reason))];
+  // The user can select a skipped line, which stores its text as a name.
+  const skippedRows = skippedLines
+    .map((line) => createRow(normalizeName(line.text), line.reason))
+    .filter((row) => row.name !== '');
+  return [...newRows, ...memberRows, ...skippedRows];
 }
 
 /** True when the row cannot be selected until its name is corrected. */
