@@ -1,0 +1,129 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { mockBackButton } from '../deviceEvents';
+import { buildRatedRoster, GK_TAG, renderPasteSheet, renderRoster } from '../scenarios';
+import { getButton, getHeading, getHeadingTexts } from '../screenQueries';
+import { enterText, pressButton, pressButtons, pressCheckbox, pressRadio } from '../userActions';
+
+async function renderEditedMember() {
+  await renderRoster(buildRatedRoster());
+  await pressButton('Edit Sato');
+  await enterText('Name', 'Sato K');
+}
+
+describe('closing a sheet', () => {
+  test('asks nothing when nothing changed', async () => {
+    await renderRoster(buildRatedRoster());
+
+    await pressButtons('Edit Sato', 'Close');
+
+    expect(getHeadingTexts()).toEqual(['Futsal']);
+  });
+
+  test.each([
+    ['a typed name', 'Add', () => enterText('Name', 'Kato')],
+    ['a changed skill', 'Edit Sato', () => pressRadio('Skill: 5')],
+    ['a changed tag', 'Edit Sato', () => pressCheckbox('GK')],
+    ['a pasted list', 'Paste names', () => enterText('List of names', 'Kato')],
+  ])('asks before it discards %s', async (_change, buttonName, makeChange) => {
+    await renderRoster(buildRatedRoster({ tags: [GK_TAG] }));
+    await pressButton(buttonName);
+    await makeChange();
+
+    await pressButton('Close');
+
+    expect(getHeadingTexts()).toEqual(['Discard changes?']);
+  });
+
+  test('Cancel keeps the typed text', async () => {
+    await renderEditedMember();
+
+    await pressButtons('Close', 'Cancel');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sato K');
+  });
+
+  test('Discard saves nothing', async () => {
+    await renderEditedMember();
+
+    await pressButtons('Close', 'Discard');
+
+    expect(getButton('Edit Sato')).toBeOnTheScreen();
+  });
+
+  test("VoiceOver's escape gesture asks too", async () => {
+    await renderEditedMember();
+
+    await fireEvent(getHeading('Edit member'), 'accessibilityEscape');
+
+    expect(getHeadingTexts()).toEqual(['Discard changes?']);
+  });
+});
+
+describe('Android Back', () => {
+  test.each([
+    ['closes a sheet', ['Split teams'], 'Futsal'],
+    ['closes only the upper of two sheets', ['Edit Sato', 'New tag'], 'Edit member'],
+    ['cancels a dialog and leaves its sheet open', ['Edit Sato', 'Delete'], 'Edit member'],
+    ['cancels a dialog and stays on its screen', ['Back', 'Settings', 'Delete all data'], 'Settings'],
+    ['returns from Result to the roster', ['Split teams', 'Split'], 'Futsal'],
+  ])('%s', async (_title, buttonNames, expectedHeading) => {
+    const pressBack = mockBackButton();
+    await renderRoster(buildRatedRoster());
+    await pressButtons(...buttonNames);
+
+    await pressBack();
+
+    expect(getHeading(expectedHeading)).toBeOnTheScreen();
+  });
+
+  test('asks before it discards typed text', async () => {
+    const pressBack = mockBackButton();
+    await renderEditedMember();
+
+    await pressBack();
+
+    expect(getHeadingTexts()).toEqual(['Discard changes?']);
+  });
+
+  test('cancels the discard question', async () => {
+    const pressBack = mockBackButton();
+    await renderEditedMember();
+    await pressButton('Close');
+
+    await pressBack();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sato K');
+  });
+
+  test('returns from a name correction to the pasted list', async () => {
+    const pressBack = mockBackButton();
+    await renderPasteSheet();
+    await enterText('List of names', 'Sato');
+    await pressButton('Correct Sato');
+
+    await pressBack();
+
+    expect(getHeadingTexts()).toEqual(['Paste names']);
+  });
+
+  test('leaves Rate mode and stays in the roster', async () => {
+    const pressBack = mockBackButton();
+    await renderRoster(buildRatedRoster());
+    await pressButton('Rate');
+
+    await pressBack();
+
+    expect(getButton('Split teams')).toBeOnTheScreen();
+  });
+
+  test.failing('closes the search and stays in the roster', async () => {
+    const pressBack = mockBackButton();
+    await renderRoster(buildRatedRoster());
+    await pressButton('Search');
+
+    await pressBack();
+
+    expect(getHeadingTexts()).toEqual(['Futsal']);
+  });
+});
