@@ -1,29 +1,41 @@
 import { packGroups } from './packGroups';
-import { addBlock, getMemberBlocks, mergeBlocks, type Partition } from './partition';
+import { addBlock, getMemberBlocks, getTeamMemberIds, mergeBlocks, type Partition } from './partition';
 import { shuffleItems, type Random } from './random';
+import { getEvenSizes } from './teamLists';
 
-/** Fills an empty partition: together blocks first, then a snake draft by descending skill. */
-export function draftTeams(partition: Partition, random: Random): void {
-  const { teams, counters, blockByMemberId } = partition;
-  const capacities = teams.map(({ index }) => Math.ceil((blockByMemberId.size - index) / teams.length));
-  const groups = counters.filter(({ rule }) => rule.kind === 'together').map(({ rule }) => rule.memberIds);
-  const groupsByTeam = packGroups(shuffleItems(groups, random), capacities);
-  for (const team of teams) {
+function assignTogetherGroups(partition: Partition, capacities: number[], random: Random): void {
+  const groups = partition.constraints.flatMap(({ rule }) =>
+    rule.kind === 'together' ? [rule.memberIds] : [],
+  );
+  const { groupsByTeam, isComplete } = packGroups(shuffleItems(groups, random), capacities);
+  for (const team of partition.teams) {
     for (const group of groupsByTeam[team.index]) {
-      addBlock(partition, team, mergeBlocks(getMemberBlocks(partition, group)));
+      const memberBlocks = getMemberBlocks(partition, group);
+      // When a group has to be split, members stay unmerged so that the search can choose which group.
+      const blocks = isComplete ? [mergeBlocks(memberBlocks)] : memberBlocks;
+      for (const block of blocks) addBlock(partition, team, block);
     }
   }
+}
 
-  const packedIds = new Set(groupsByTeam.flat(2));
-  const remainingIds = [...blockByMemberId.keys()].filter((id) => !packedIds.has(id));
-  const picks = getMemberBlocks(partition, shuffleItems(remainingIds, random));
-  picks.sort((left, right) => left.skillTotal - right.skillTotal);
-  let openTeams = teams;
-  while (picks.length > 0) {
+function draftRemainingMembers(partition: Partition, capacities: number[], random: Random): void {
+  const assignedIds = new Set(getTeamMemberIds(partition).flat());
+  const remainingIds = [...partition.blockByMemberId.keys()].filter((id) => !assignedIds.has(id));
+  const blocks = getMemberBlocks(partition, shuffleItems(remainingIds, random));
+  blocks.sort((left, right) => right.skillTotal - left.skillTotal);
+
+  let openTeams = partition.teams;
+  while (blocks.length > 0) {
     openTeams = openTeams.filter((team) => team.size < capacities[team.index]).reverse();
-    for (const team of openTeams) {
-      const block = picks.pop();
-      if (block) addBlock(partition, team, block);
-    }
+    blocks
+      .splice(0, openTeams.length)
+      .forEach((block, index) => addBlock(partition, openTeams[index], block));
   }
+}
+
+/** Fills an empty partition: together groups first, then a snake draft by descending skill. */
+export function draftTeams(partition: Partition, random: Random): void {
+  const capacities = getEvenSizes(partition.blockByMemberId.size, partition.teams.length);
+  assignTogetherGroups(partition, capacities, random);
+  draftRemainingMembers(partition, capacities, random);
 }

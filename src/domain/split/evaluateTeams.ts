@@ -33,7 +33,7 @@ export function evaluateTeams(criteria: SplitCriteria, teams: string[][]): Score
   return {
     teams: orderedTeams,
     teamSkillTotals: partition.teams.map((team) => team.skillTotal),
-    warnings: partition.counters
+    warnings: partition.constraints
       .filter((counter) => counter.cost > 0)
       .flatMap((counter) => getWarnings(counter, teamIndexById)),
   };

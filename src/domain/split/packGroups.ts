@@ -1,43 +1,100 @@
-import { sortBy } from 'es-toolkit';
+import { sum, sumBy } from 'es-toolkit';
 
 import { mergeGroups } from './mergeGroups';
 
-/** Bin packing is NP-hard, so the search gives up after this many dead ends. */
-const MAX_FAILED_STATE_COUNT = 2000;
+/** Bin packing is NP-hard, so backtracking stops after this many steps, a fraction of a second. */
+const MAX_STEP_COUNT = 100_000;
 
-function packDisjointGroups(groups: string[][], capacities: number[]): string[][][] | undefined {
-  const sortedGroups = [...groups].sort((left, right) => right.length - left.length);
+/** Each team's merged groups, as member ids. */
+type GroupsByTeam = string[][][];
+
+/** Puts each group into the emptiest team, which gives the search its best start but can fail. */
+function spreadGroups(groups: string[][], capacities: number[]): GroupsByTeam | undefined {
   const freeSlots = [...capacities];
-  const groupsByTeam = capacities.map((): string[][] => []);
-  const failedStates = new Set<string>();
+  const groupsByTeam: GroupsByTeam = capacities.map(() => []);
+  for (const group of groups) {
+    const teamIndex = freeSlots.indexOf(Math.max(...freeSlots));
+    if (freeSlots[teamIndex] < group.length) return undefined;
+    freeSlots[teamIndex] -= group.length;
+    groupsByTeam[teamIndex].push(group);
+  }
+  return groupsByTeam;
+}
 
-  function packFrom(groupIndex: number): boolean {
-    if (groupIndex === sortedGroups.length) return true;
-    const teamIndexes = [...freeSlots.keys()].sort((left, right) => freeSlots[right] - freeSlots[left]);
-    const state = teamIndexes.map((teamIndex) => freeSlots[teamIndex]).join();
-    if (failedStates.has(state) || failedStates.size >= MAX_FAILED_STATE_COUNT) return false;
-    const group = sortedGroups[groupIndex];
-    for (const teamIndex of teamIndexes) {
-      if (freeSlots[teamIndex] < group.length) break;
-      freeSlots[teamIndex] -= group.length;
-      groupsByTeam[teamIndex].push(group);
-      if (packFrom(groupIndex + 1)) return true;
-      groupsByTeam[teamIndex].pop();
-      freeSlots[teamIndex] += group.length;
-    }
+/** Fills one team after another by backtracking. `groups` and `capacities` must descend by size. */
+function packExactly(
+  groups: string[][],
+  capacities: number[],
+  maxStepCount: number,
+): GroupsByTeam | undefined {
+  const groupsByTeam: GroupsByTeam = capacities.map(() => []);
+  const pendingGroups = [...groups];
+  const failedStates = new Set<string>();
+  let stepCount = 0;
+
+  /** `spareSlots` is how many slots may still be left to ungrouped members. */
+  function startTeam(teamIndex: number, spareSlots: number): boolean {
+    if (pendingGroups.length === 0) return true;
+    if (pendingGroups[0].length > capacities[teamIndex]) return false;
+    const state = `${teamIndex}:${pendingGroups.map((group) => group.length).join()}`;
+    if (failedStates.has(state)) return false;
+    if (fillTeam(teamIndex, capacities[teamIndex], 0, spareSlots)) return true;
     failedStates.add(state);
     return false;
   }
 
-  return packFrom(0) ? groupsByTeam : undefined;
+  function fillTeam(teamIndex: number, freeSlots: number, firstIndex: number, spareSlots: number): boolean {
+    if (++stepCount > maxStepCount) return false;
+    // Groups of one size are interchangeable, so each size is tried once.
+    let maxSize = freeSlots;
+    for (let index = firstIndex; index < pendingGroups.length && maxSize > 1; index++) {
+      const group = pendingGroups[index];
+      if (group.length > maxSize) continue;
+      pendingGroups.splice(index, 1);
+      if (fillTeam(teamIndex, freeSlots - group.length, index, spareSlots)) {
+        groupsByTeam[teamIndex].push(group);
+        return true;
+      }
+      pendingGroups.splice(index, 0, group);
+      // While all remaining teams are empty and equal, the largest group may as well go in this one.
+      if (freeSlots === capacities[teamIndex] && freeSlots === capacities[capacities.length - 1])
+        return false;
+      maxSize = group.length - 1;
+    }
+    return freeSlots <= spareSlots && startTeam(teamIndex + 1, spareSlots - freeSlots);
+  }
+
+  return startTeam(0, sum(capacities) - sumBy(groups, (group) => group.length)) ? groupsByTeam : undefined;
 }
 
-/** Returns each team's merged together groups. Groups that do not fit `capacities` are left out. */
-export function packGroups(groups: string[][], capacities: number[]): string[][][] {
-  const keptGroups = sortBy(groups, [(group) => group.length]);
-  for (;;) {
-    const groupsByTeam = packDisjointGroups(mergeGroups(keptGroups), capacities);
-    if (groupsByTeam) return groupsByTeam;
-    keptGroups.pop();
+function packAllGroups(
+  groups: string[][],
+  capacities: number[],
+  maxStepCount: number,
+): GroupsByTeam | undefined {
+  const mergedGroups = mergeGroups(groups).sort((left, right) => right.length - left.length);
+  return spreadGroups(mergedGroups, capacities) ?? packExactly(mergedGroups, capacities, maxStepCount);
+}
+
+/**
+ * Packs together groups into teams of `capacities`, which must descend. A group larger than every team
+ * is ignored. If the others do not all fit, `isComplete` is false and the smallest are kept first.
+ */
+export function packGroups(
+  groups: string[][],
+  capacities: number[],
+): { groupsByTeam: GroupsByTeam; isComplete: boolean } {
+  const fittingGroups = groups.filter((group) => group.length <= capacities[0]);
+  const completePacking = packAllGroups(fittingGroups, capacities, MAX_STEP_COUNT);
+  if (completePacking) return { groupsByTeam: completePacking, isComplete: true };
+
+  const keptGroups: string[][] = [];
+  let groupsByTeam: GroupsByTeam = capacities.map(() => []);
+  for (const group of fittingGroups.sort((left, right) => left.length - right.length)) {
+    const packing = packAllGroups([...keptGroups, group], capacities, MAX_STEP_COUNT / groups.length);
+    if (!packing) continue;
+    keptGroups.push(group);
+    groupsByTeam = packing;
   }
+  return { groupsByTeam, isComplete: false };
 }

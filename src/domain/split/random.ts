@@ -1,14 +1,22 @@
 /** Returns a uniform integer in [0, `bound`). */
 export type Random = (bound: number) => number;
 
-/** Mulberry32, whose output mixing makes adjacent seeds give unrelated sequences. */
+/** The MurmurHash3 finalizer. Without it, adjacent seeds would start related sequences. */
+function hashSeed(seed: number): number {
+  let hash = Math.imul(seed ^ (seed >>> 16), 0x85ebca6b);
+  hash = Math.imul(hash ^ (hash >>> 13), 0xc2b2ae35);
+  return hash ^ (hash >>> 16);
+}
+
+/** A xorshift32 generator. */
 export function createRandom(seed: number): Random {
-  let state = seed | 0;
+  // A state of 0 would never change.
+  let state = hashSeed(seed) || hashSeed(-1);
   return (bound) => {
-    state = (state + 0x6d2b79f5) | 0;
-    let bits = Math.imul(state ^ (state >>> 15), state | 1);
-    bits ^= bits + Math.imul(bits ^ (bits >>> 7), bits | 61);
-    return ((bits ^ (bits >>> 14)) >>> 1) % bound;
+    state ^= state << 13;
+    state ^= state >>> 17;
+    state ^= state << 5;
+    return (state >>> 1) % bound;
   };
 }
 

@@ -16,16 +16,18 @@ function tabulateCosts(memberIds: string[], getCost: (count: number) => number):
   return range(memberIds.length + 1).map(getCost);
 }
 
-/** The group starts at a cost of 1 (see `getEmptyCost`), which a team that holds all of it cancels. */
+/** A team costs 1 when it holds some of the group but not all of it. */
 function buildTogetherRule(memberIds: string[]): Rule {
-  const costByCount = tabulateCosts(memberIds, (count) => (count === memberIds.length ? -1 : 0));
+  const costByCount = tabulateCosts(memberIds, (count) => Number(count > 0 && count < memberIds.length));
   return { kind: 'together', memberIds, costByCount };
 }
 
+/** A team costs 1 for each pair of `memberIds` in it. */
 function buildPairRule(kind: 'apart' | 'repeat', memberIds: string[]): Rule {
   return { kind, memberIds, costByCount: tabulateCosts(memberIds, (count) => (count * count - count) / 2) };
 }
 
+/** A team costs the distance from its count to [floor(mean), ceil(mean)]. */
 function buildTagRule(tagId: string, memberIds: string[], teamCount: number): Rule {
   const meanCount = memberIds.length / teamCount;
   const costByCount = tabulateCosts(memberIds, (count) =>
@@ -49,7 +51,7 @@ export function buildRules(criteria: SplitCriteria, teamCount: number): Rule[] {
   ].filter((rule) => rule.memberIds.length > 1);
 }
 
-/** The cost of `rule` while all teams are empty. */
-export function getEmptyCost(rule: Rule, teamCount: number): number {
-  return rule.kind === 'together' ? 1 : rule.costByCount[0] * teamCount;
+/** What `rule` adds to the score when its teams cost `cost` in all. A together group adds at most 1. */
+export function getRuleScore(rule: Rule, cost: number): number {
+  return rule.kind === 'together' ? Math.min(cost, 1) : cost;
 }

@@ -12,17 +12,17 @@ export type Score = {
   repeat: number;
 };
 
-/** Compares every component but `repeat`. Negative when `left` is better. */
-export function compareFairness(left: Score, right: Score): number {
-  return (
-    left.together - right.together ||
-    left.apart - right.apart ||
-    left.tag - right.tag ||
-    left.skillGap - right.skillGap
-  );
+/** Compares the together, apart and tag components. Negative when `left` is better. */
+export function compareConstraints(left: Score, right: Score): number {
+  return left.together - right.together || left.apart - right.apart || left.tag - right.tag;
 }
 
-/** Negative when `left` is better. */
+/** Compares the constraints, then the skill gap. Negative when `left` is better. */
+export function compareFairness(left: Score, right: Score): number {
+  return compareConstraints(left, right) || left.skillGap - right.skillGap;
+}
+
+/** Compares every component. Negative when `left` is better. */
 export function compareScores(left: Score, right: Score): number {
   return compareFairness(left, right) || left.repeat - right.repeat;
 }

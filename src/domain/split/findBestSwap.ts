@@ -1,0 +1,96 @@
+import { getMoveDelta, getRunDelta, moveCounts } from './constraintDelta';
+import type { Team } from './partition';
+import type { BlockState, SearchState } from './searchState';
+import { addRepeatCosts, type Swap } from './swap';
+
+/** A member is in about this many runs at most, so that a large block costs little more to try than a small one. */
+const MAX_RUN_OVERLAP = 2;
+
+/**
+ * Tries `moved` against each run of adjacent blocks of `target` that keeps sizes within one.
+ *
+ * Skill costs half the sum of squared team totals, because max − min is flat for most swaps.
+ * When the source gains `skillShift` from the target, that changes by shift × (shift + difference).
+ */
+function findBestSwapWithTeam(
+  state: SearchState,
+  moved: BlockState,
+  target: Team,
+  sourceRepeatCosts: Int32Array,
+  maxCostDelta: number,
+): Swap | undefined {
+  const { iteration, skillWeight, stateByBlockIndex } = state;
+  const { block, team: source } = moved;
+  const { blocks } = target;
+  const targetRepeatCosts = state.repeatCosts[target.index];
+  const minSize = block.memberIds.length - (source.size > target.size ? 1 : 0);
+  const maxSize = block.memberIds.length + (source.size < target.size ? 1 : 0);
+  const skillDifference = source.skillTotal - target.skillTotal;
+  const ownRepeatDelta = targetRepeatCosts[block.index] - sourceRepeatCosts[block.index];
+  const ownConstraintDelta = getMoveDelta(moved, source.index, target.index);
+  let best: Swap | undefined;
+  let bestCostDelta = maxCostDelta;
+
+  if (minSize === 0) {
+    const skillDelta = skillWeight * block.skillTotal * (block.skillTotal - skillDifference);
+    const costDelta = skillDelta + ownRepeatDelta + ownConstraintDelta;
+    if (costDelta < bestCostDelta) {
+      best = { block, target, returnedBlocks: [], costDelta };
+      bestCostDelta = costDelta;
+    }
+  }
+
+  moveCounts(moved, source.index, target.index);
+  const stride = Math.ceil(block.memberIds.length / MAX_RUN_OVERLAP);
+  for (let first = 0; first < blocks.length; first += stride) {
+    let size = 0;
+    let skillShift = -block.skillTotal;
+    let repeatDelta = ownRepeatDelta;
+    let maxSaving = moved.maxSaving;
+    for (let last = first; size < maxSize && last < blocks.length; last++) {
+      const { index, memberIds, skillTotal } = blocks[last];
+      const returned = stateByBlockIndex[index];
+      size += memberIds.length;
+      if (size > maxSize || returned.tabuUntil >= iteration) break;
+      skillShift += skillTotal;
+      // Counts pairs inside the run as separated. The error only steers; the score stays exact.
+      repeatDelta += sourceRepeatCosts[index] - targetRepeatCosts[index];
+      maxSaving += returned.maxSaving;
+      if (size < minSize) continue;
+
+      const skillAndRepeatDelta = skillWeight * skillShift * (skillShift + skillDifference) + repeatDelta;
+      if (skillAndRepeatDelta - maxSaving >= bestCostDelta) continue;
+      // Exchanging two whole teams changes nothing.
+      if (size === target.size && source.blocks.length === 1) continue;
+
+      const constraintDelta = ownConstraintDelta + getRunDelta(state, target, source, first, last);
+      const costDelta = skillAndRepeatDelta + constraintDelta;
+      if (costDelta < bestCostDelta) {
+        best = { block, target, returnedBlocks: blocks.slice(first, last + 1), costDelta };
+        bestCostDelta = costDelta;
+      }
+    }
+  }
+
+  moveCounts(moved, target.index, source.index);
+  return best;
+}
+
+/** The lowest-cost swap of `moved` with any other team, if its cost delta is below `maxCostDelta`. */
+export function findBestSwap(state: SearchState, moved: BlockState, maxCostDelta: number): Swap | undefined {
+  const { teams } = state.partition;
+  // Exchanged blocks do not meet, but `repeatCosts` counts their pairs once in each team.
+  const sourceRepeatCosts = state.repeatCosts[moved.team.index].slice();
+  addRepeatCosts(sourceRepeatCosts, moved, -2);
+
+  let best: Swap | undefined;
+  // The first of equal candidates wins, so the scan starts at a random team.
+  const startIndex = state.random(teams.length);
+  for (let offset = 0; offset < teams.length; offset++) {
+    const target = teams[(startIndex + offset) % teams.length];
+    if (target === moved.team) continue;
+    best =
+      findBestSwapWithTeam(state, moved, target, sourceRepeatCosts, best?.costDelta ?? maxCostDelta) ?? best;
+  }
+  return best;
+}
