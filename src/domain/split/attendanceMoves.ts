@@ -1,7 +1,8 @@
-import { range, sumBy } from 'es-toolkit';
+import { meanBy, range, sumBy } from 'es-toolkit';
 
 import { addBlock, getScore, removeBlock, type Block, type Partition, type Team } from './partition';
 import { compareScores, type Score } from './score';
+import { getGap } from './teamLists';
 
 /** Covers every option of one change among 1,000 members, or of a few changes in a club. */
 const MAX_EVALUATION_COUNT = 2000;
@@ -19,7 +20,10 @@ function revertMove(partition: Partition, { block, source, target }: Move): void
   if (source) addBlock(partition, source, block);
 }
 
-/** Every team ends at `minSize` or one more. `largeTeamSurplus` is how many too many are above `minSize` now. */
+/**
+ * Every team ends at `minSize` or one more.
+ * `largeTeamSurplus` is the number of teams above `minSize` now, less the number at the end.
+ */
 function getSizeBalance({ teams, blockByMemberId }: Partition) {
   const minSize = Math.floor(blockByMemberId.size / teams.length);
   const largeTeamCount = teams.filter((team) => team.size > minSize).length;
@@ -63,28 +67,39 @@ function listMoves(partition: Partition, arrival: Block | undefined, maxCount: n
 }
 
 /**
+ * The skill gap if members of `meanSkill` evened out the sizes.
+ * Ranked by raw totals, each early transfer would take the strongest member and overshoot.
+ */
+function getProjectedGap({ teams }: Partition, meanSkill: number): number {
+  return getGap(teams.map((team) => team.skillTotal - meanSkill * team.size));
+}
+
+/**
  * Returns a move for each of `arrivals`, then the fewest transfers that bring sizes within one.
  * The search is depth-first, best option first: greedy at first, then exhaustive while evaluations remain.
  */
 export function findBestMoves(partition: Partition, arrivals: Block[]): Move[] {
   const moveCount = arrivals.length + countRequiredTransfers(partition);
+  const meanSkill = meanBy([...partition.blockByMemberId.values()], (block) => block.skillTotal);
   const moves: Move[] = [];
   let best: { moves: Move[]; score: Score } | undefined;
   let evaluationCount = 0;
 
-  function scoreMove(move: Move) {
+  function scoreMove(move: Move, isLastMove: boolean) {
     evaluationCount++;
     applyMove(partition, move);
     const score = getScore(partition);
+    if (move.source && !isLastMove) score.skillGap = getProjectedGap(partition, meanSkill);
     revertMove(partition, move);
     return { move, score };
   }
 
   function extendMoves(): void {
+    const isLastMove = moves.length === moveCount - 1;
     const options = listMoves(partition, arrivals[moves.length], Math.ceil(MAX_EVALUATION_COUNT / moveCount))
-      .map(scoreMove)
+      .map((move) => scoreMove(move, isLastMove))
       .sort((left, right) => compareScores(left.score, right.score));
-    if (moves.length === moveCount - 1) {
+    if (isLastMove) {
       const [{ move, score }] = options;
       if (!best || compareScores(score, best.score) < 0) best = { moves: [...moves, move], score };
       return;

@@ -3,8 +3,10 @@ import type { Team } from './partition';
 import type { BlockState, SearchState } from './searchState';
 import { addRepeatCosts, type Swap } from './swap';
 
-/** A member is in about this many runs at most, so that a large block costs little more to try than a small one. */
+/** A member is in at most about this many runs, so a large block is about as quick to try as a small one. */
 const MAX_RUN_OVERLAP = 2;
+/** In a large roster, the best of this many candidates is good enough unless it raises the cost. */
+const SUFFICIENT_CANDIDATE_COUNT = 100;
 
 /**
  * Tries `moved` against each run of adjacent blocks of `target` that keeps sizes within one.
@@ -76,17 +78,19 @@ function findBestSwapWithTeam(
   return best;
 }
 
-/** The lowest-cost swap of `moved` with any other team, if its cost delta is below `maxCostDelta`. */
+/** The lowest-cost swap found for `moved`, if its cost delta is below `maxCostDelta`. */
 export function findBestSwap(state: SearchState, moved: BlockState, maxCostDelta: number): Swap | undefined {
   const { teams } = state.partition;
   // Exchanged blocks do not meet, but `repeatCosts` counts their pairs once in each team.
   const sourceRepeatCosts = state.repeatCosts[moved.team.index].slice();
   addRepeatCosts(sourceRepeatCosts, moved, -2);
 
+  const sufficientTeamCount = (teams.length * SUFFICIENT_CANDIDATE_COUNT) / state.blockStates.length;
   let best: Swap | undefined;
   // The first of equal candidates wins, so the scan starts at a random team.
   const startIndex = state.random(teams.length);
   for (let offset = 0; offset < teams.length; offset++) {
+    if (offset > sufficientTeamCount && best && best.costDelta <= 0) break;
     const target = teams[(startIndex + offset) % teams.length];
     if (target === moved.team) continue;
     best =

@@ -4,6 +4,8 @@ import type { Partition } from './partition';
 
 /** A count bounds the work, never the clock, so that a seed reproduces its result. */
 export const MAX_ITERATION_COUNT = 500;
+/** A large roster that refinement has not improved for this long rarely improves again. */
+export const MAX_STALLED_ITERATION_COUNT = 100;
 
 /** Enough to mix a small roster, where the draft alone reaches few of the equally even splits. */
 const RANDOM_WALK_ITERATION_COUNT = 6;
@@ -22,9 +24,9 @@ const MAX_FAIRNESS_ITERATION_COUNT = 350;
 const FAIRNESS_ITERATIONS_PER_CONSTRAINT = 12;
 
 /** The skill weight takes about this many iterations to fall until repeated pairs count. */
-const BASE_REFINEMENT_ITERATION_COUNT = 30;
+const BASE_REFINEMENT_ITERATION_COUNT = 45;
 /** Repeated pairs fall little once each block has had this many chances to move. */
-const REFINEMENT_ITERATIONS_PER_BLOCK = 1.75;
+const REFINEMENT_ITERATIONS_PER_BLOCK = 1.4;
 
 /** The most iterations of each phase of the search. `fairness` includes `randomWalk`. */
 export function getIterationCounts({ teams, constraints, blockByMemberId }: Partition, blockCount: number) {

@@ -2,6 +2,7 @@ import { range, sumBy } from 'es-toolkit';
 
 import { buildRules, getRuleScore, type Rule } from './rules';
 import type { Score } from './score';
+import { getGap } from './teamLists';
 import type { SplitCriteria } from './types';
 
 /** A rule's state in one partition. */
@@ -108,8 +109,7 @@ export function removeBlock(partition: Partition, team: Team, block: Block): voi
 
 export function getScore({ teams, scoreByKind }: Partition): Score {
   const { together, apart, tag, repeat } = scoreByKind;
-  const totals = teams.map((team) => team.skillTotal);
-  return { together, apart, tag, skillGap: Math.max(...totals) - Math.min(...totals), repeat };
+  return { together, apart, tag, skillGap: getGap(teams.map((team) => team.skillTotal)), repeat };
 }
 
 export function getMemberIds(blocks: Block[]): string[] {

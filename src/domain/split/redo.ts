@@ -1,5 +1,5 @@
 import { createPartition, getTeamMemberIds, type Partition, type RuleCounter } from './partition';
-import { indexTeamsByMemberId } from './teamLists';
+import { getGap, indexTeamsByMemberId } from './teamLists';
 import type { SplitRequest } from './types';
 
 /**
@@ -11,7 +11,7 @@ export function createPreviousPartition(request: SplitRequest): Partition | unde
   const previous = createPartition(request, request.previousTeams);
   const sizes = previous.teams.map((team) => team.size);
   const isComplete = getTeamMemberIds(previous).flat().length === request.members.length;
-  return isComplete && Math.max(...sizes) - Math.min(...sizes) <= 1 ? previous : undefined;
+  return isComplete && getGap(sizes) <= 1 ? previous : undefined;
 }
 
 /** The constraints of `partition` that `previous`, a partition of the same criteria, meets. */

@@ -1,4 +1,4 @@
-import { getIterationCounts, MAX_ITERATION_COUNT } from './iterationCounts';
+import { getIterationCounts, MAX_ITERATION_COUNT, MAX_STALLED_ITERATION_COUNT } from './iterationCounts';
 import { getLowerBound } from './lowerBound';
 import { getScore, type Block, type Partition } from './partition';
 import type { Random } from './random';
@@ -9,7 +9,7 @@ import { selectSwap } from './selectSwap';
 import { applySwap, initializeRepeatCosts, restoreTeams } from './swap';
 import { adaptSkillWeight, groupIntoTiers, updateConstraintWeights, type WeightMode } from './weights';
 
-export type SearchResult = { blocksByTeam: Block[][]; score: Score };
+export type SearchResult = { blocksByTeam: Block[][]; score: Score; iteration: number };
 
 /**
  * Tabu search with adaptive weights. Mutates `partition`, and returns the best partition visited.
@@ -38,7 +38,11 @@ export function searchPartition(
   function getImprovement(score: Score, best?: SearchResult): SearchResult | undefined {
     if (best && compareScores(score, best.score) >= 0) return undefined;
     if (previous && !isValidRedo(partition, previous)) return undefined;
-    return { blocksByTeam: partition.teams.map((team) => team.blocks.slice()), score };
+    return {
+      blocksByTeam: partition.teams.map((team) => team.blocks.slice()),
+      score,
+      iteration: state.iteration,
+    };
   }
 
   /** Runs while `skillWeight` is still 0, so swaps are random as far as skill goes. */
@@ -65,11 +69,13 @@ export function searchPartition(
   function refineResult(fairest: SearchResult): SearchResult {
     // Adaptive weights trade conflicting constraints back and forth, which leaves skill neglected.
     const hasConflict = compareConstraints(fairest.score, lowerBound) > 0;
-    const lastIteration = Math.min(MAX_ITERATION_COUNT, state.iteration + iterationCounts.refinement);
+    const firstIteration = state.iteration;
+    const lastIteration = Math.min(MAX_ITERATION_COUNT, firstIteration + iterationCounts.refinement);
     restoreTeams(state, fairest.blocksByTeam);
     let { score } = fairest;
     let best = fairest;
     while (state.iteration < lastIteration) {
+      if (state.iteration - Math.max(firstIteration, best.iteration) >= MAX_STALLED_ITERATION_COUNT) break;
       const targetGap = hasConflict ? lowerBound.skillGap : best.score.skillGap;
       if (best.score.skillGap === targetGap && best.score.repeat === 0) break;
       adaptSkillWeight(state, score.skillGap > targetGap);

@@ -21,7 +21,8 @@ export type BlockState = {
   recentTeams: Map<number, number>[];
   /** The last iteration in which the block may not move. */
   tabuUntil: number;
-  lastSampledIteration: number;
+  /** The first iteration in which the block may be sampled again. */
+  nextSampleIteration: number;
   /** An upper bound on the weighted constraint cost that moving the block can remove. */
   maxSaving: number;
 };
@@ -66,7 +67,7 @@ export function createSearchState(partition: Partition, random: Random): SearchS
       memberships: [],
       recentTeams: [],
       tabuUntil: -1,
-      lastSampledIteration: -2,
+      nextSampleIteration: 0,
       maxSaving: 0,
     })),
   );

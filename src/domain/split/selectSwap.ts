@@ -1,11 +1,13 @@
-import { sumBy } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 
 import { findBestSwap } from './findBestSwap';
 import type { BlockState, SearchState } from './searchState';
 import type { Swap } from './swap';
 
-/** Candidate swaps in one iteration. Smaller samples climb too often; larger ones gain little for their time. */
+/** Candidates in an iteration. With fewer, the cost rises too often; more gain little for their time. */
 const CANDIDATE_COUNT = 100;
+/** A sample of one block would force its swap, however bad. */
+const MIN_SAMPLE_SIZE = 2;
 
 /** Tournament selection: the costliest eligible block among `count` blocks from `startIndex`. */
 function selectCostliestBlock(
@@ -19,9 +21,8 @@ function selectCostliestBlock(
   let maxCost = -Infinity;
   for (let offset = 0; offset < count; offset++) {
     const blockState = blockStates[(startIndex + offset) % blockStates.length];
-    const { block, team, maxSaving, tabuUntil, lastSampledIteration } = blockState;
-    // A block whose cost cannot be removed would otherwise win every tournament.
-    if (tabuUntil >= iteration || lastSampledIteration >= iteration - 1) continue;
+    const { block, team, maxSaving, tabuUntil, nextSampleIteration } = blockState;
+    if (iteration <= tabuUntil || iteration < nextSampleIteration) continue;
     const deviation = team.skillTotal - meanSkillTotal;
     const cost =
       skillWeight * deviation * deviation +
@@ -42,7 +43,11 @@ export function selectSwap(state: SearchState): Swap | undefined {
   const { blockStates, partition, random } = state;
   const meanSkillTotal = sumBy(partition.teams, (team) => team.skillTotal) / partition.teams.length;
   // Each sampled block is tried against about every other block.
-  const sampleSize = Math.min(blockStates.length, Math.ceil(CANDIDATE_COUNT / blockStates.length));
+  const sampleSize = clamp(
+    Math.ceil(CANDIDATE_COUNT / blockStates.length),
+    MIN_SAMPLE_SIZE,
+    blockStates.length,
+  );
   // On average, the tournaments of one iteration cover every block once.
   const maxTournamentSize = 2 * Math.floor(blockStates.length / sampleSize) - 1;
 
@@ -53,7 +58,8 @@ export function selectSwap(state: SearchState): Swap | undefined {
     const moved = selectCostliestBlock(state, startIndex, tournamentSize, meanSkillTotal);
     startIndex += tournamentSize;
     if (!moved) continue;
-    moved.lastSampledIteration = state.iteration;
+    // It skips an iteration, or a block whose cost cannot be removed would win every tournament.
+    moved.nextSampleIteration = state.iteration + 2;
     best = findBestSwap(state, moved, best?.costDelta ?? Infinity) ?? best;
     if (best && best.costDelta < 0) break;
   }

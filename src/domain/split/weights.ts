@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { RuleCounter } from './partition';
 import type { Constraint, SearchState } from './searchState';
 
@@ -28,7 +30,7 @@ export function adaptSkillWeight(state: SearchState, isGapAboveTarget: boolean):
   const weight = isGapAboveTarget
     ? Math.ceil(state.skillWeight * SKILL_WEIGHT_FACTOR)
     : Math.floor(state.skillWeight / SKILL_WEIGHT_FACTOR);
-  state.skillWeight = Math.max(MIN_SKILL_WEIGHT, Math.min(MAX_SKILL_WEIGHT, weight));
+  state.skillWeight = clamp(weight, MIN_SKILL_WEIGHT, MAX_SKILL_WEIGHT);
 }
 
 /** Groups `constraints` by priority, lowest first. Those in `requiredCounters` form the top tier. */
@@ -55,7 +57,7 @@ function addMaxSavings({ counter, blockStates, weight }: Constraint): void {
 
 function getAdaptedWeight({ weight }: Constraint, isViolated: boolean, maxWeight: number): number {
   return isViolated
-    ? Math.min(maxWeight, Math.max(MIN_CONSTRAINT_WEIGHT, Math.floor(weight * CONSTRAINT_WEIGHT_GROWTH)))
+    ? clamp(Math.floor(weight * CONSTRAINT_WEIGHT_GROWTH), MIN_CONSTRAINT_WEIGHT, maxWeight)
     : Math.max(MIN_CONSTRAINT_WEIGHT, Math.floor(weight * CONSTRAINT_WEIGHT_DECAY));
 }
 
