@@ -26,7 +26,9 @@ const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
 function readEntry(text: string, lineAttendance: Attendance = 'coming'): NameListEntry {
   const { name, attendance = lineAttendance } = parseReply(text);
-  if (exceedsNameLength(name)) return { text, skipReason: 'tooLong' };
+  // A long excuse in brackets must not hide that the person is not coming.
+  const measuredName = attendance === 'coming' ? name : removeTrailingNote(name);
+  if (exceedsNameLength(measuredName)) return { text, skipReason: 'tooLong' };
   if (name === '' || isSentence(removeTrailingNote(name))) return { text, skipReason: 'noName' };
   return { text: name, skipReason: attendance === 'coming' ? null : attendance };
 }

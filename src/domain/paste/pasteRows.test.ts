@@ -38,10 +38,14 @@ test('a member under a "Not coming" heading is not selected', () => {
 });
 
 // parseNameList reports this line as tooLong, which hides that it is notComing.
-test.failing('a member with a long note under a "Not coming" heading is not selected', () => {
+test('a member with a long note under a "Not coming" heading is not selected', () => {
   const rows = previewPaste(`Ito\nKato\nNot coming:\nSato ${LONG_NOTE}`);
 
   expect(rows.at(-1)).toMatchObject({ member: sato, isSelected: false });
+});
+
+test('a name that signed up and then withdrew shows the withdrawal', () => {
+  expect(previewPaste('Sato\nIto\nNot coming:\nSato').at(-1)?.skipReason).toBe('notComing');
 });
 
 test('a second line that refers to the same member is a duplicate', () => {

@@ -3,8 +3,9 @@ import { partition } from 'es-toolkit';
 import { MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '@/domain/limits';
 import { countCodePoints, getNameKey, normalizeName } from '@/domain/names/normalizeName';
 import { parseNameList, type SkipReason } from '@/domain/names/parseNameList';
-import { removeTrailingNote } from '@/domain/names/removeTrailingNote';
 import type { Member } from '@/domain/roster/types';
+
+import { findMember, indexMembersByName } from './findMember';
 
 /** One row of the paste preview. */
 export type PasteRow = {
@@ -26,10 +27,6 @@ export function isPasteTooLong(text: string): boolean {
   return text.length > 2 * MAX_PASTE_LENGTH || countCodePoints(text) > MAX_PASTE_LENGTH;
 }
 
-function indexMembersByName(members: Member[]): Map<string, Member> {
-  return new Map(members.map((member) => [getNameKey(member.name), member]));
-}
-
 /** Parses `text` into rows: new names first, then existing members, then skipped lines. */
 export function createPasteRows(text: string, members: Member[]): PasteRow[] {
   const memberByNameKey = indexMembersByName(members);
@@ -38,10 +35,7 @@ export function createPasteRows(text: string, members: Member[]): PasteRow[] {
   function createRow(name: string, skipReason: SkipReason | null): PasteRow {
     const occurrenceCount = (occurrenceCountByName.get(name) ?? 0) + 1;
     occurrenceCountByName.set(name, occurrenceCount);
-    const member =
-      memberByNameKey.get(getNameKey(name)) ??
-      memberByNameKey.get(getNameKey(removeTrailingNote(name))) ??
-      null;
+    const member = findMember(name, memberByNameKey);
     // A member's name can exceed the length limit only through its note, which is not stored.
     const isSelected = skipReason === null || (skipReason === 'tooLong' && member !== null);
     return { id: `${occurrenceCount}:${name}`, name, member, skipReason, isSelected };
@@ -84,6 +78,8 @@ export function applyPasteEdits(
     const storedName = row.member?.name ?? row.name;
     if (countCodePoints(storedName) > MAX_NAME_LENGTH)
       return { ...row, skipReason: 'tooLong', isSelected: false };
+    // An unselected "not coming" keeps its reason, also when the same name signed up earlier.
+    if (!row.isSelected && row.skipReason !== null && !requiresCorrection(row)) return row;
     const nameKey = getNameKey(storedName);
     if (selectedNameKeys.has(nameKey)) return { ...row, skipReason: 'duplicate', isSelected: false };
     if (row.isSelected) selectedNameKeys.add(nameKey);
