@@ -51,6 +51,7 @@ export async function createAppPage(browser: Browser, language: Language, option
 
   return {
     page,
+    devTools: await context.newCDPSession(page),
     t: createI18n(language).t,
     getControl,
     pressControl,

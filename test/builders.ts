@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { createMember } from '@/domain/roster/members';
 import { createRoster } from '@/domain/roster/rosters';
 import type { ConstraintGroup, GroupKind, HistoryEntry, Member, Roster } from '@/domain/roster/types';
+import { type DisplayTeam, getHistoryDisplayTeams } from '@/domain/teams/displayTeams';
 import { TEAM_COLOR_COUNT } from '@/domain/teams/teamStyles';
 
 const CREATED_AT = '2027-01-05T10:00:00.000Z';
@@ -45,4 +46,10 @@ export function buildHistoryEntry(id: string, teams: string[][], confirmedAt = C
     memberNames: names,
   }));
   return { id, confirmedAt, teams: historyTeams };
+}
+
+/** Builds `teamCount` teams of `teamSize` members, who all have `memberName`. */
+export function buildDisplayTeams(teamCount: number, teamSize: number, memberName = 'Sato'): DisplayTeam[] {
+  const teams = range(teamCount).map(() => range(teamSize).map(() => memberName));
+  return getHistoryDisplayTeams(buildHistoryEntry('entry', teams));
 }

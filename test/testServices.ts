@@ -19,13 +19,21 @@ export type ServiceOptions = {
   billingMode?: BillingMode;
 };
 
+/** Each method is a mock, so that a test can make it slow or fail. */
 function createStorage({ rosters = [], settings, entitlement, textByKey }: ServiceOptions) {
-  return createInMemoryStorage({
+  const storage = createInMemoryStorage({
     ...Object.fromEntries(rosters.map((roster) => [getRosterKey(roster.id), serializeValue(roster)])),
     ...(settings && { [SETTINGS_KEY]: serializeValue({ ...DEFAULT_SETTINGS, ...settings }) }),
     ...(entitlement && { [ENTITLEMENT_KEY]: serializeValue({ ...DEFAULT_ENTITLEMENT, ...entitlement }) }),
     ...textByKey,
   });
+  return {
+    textByKey: storage.textByKey,
+    getItem: jest.fn(storage.getItem),
+    getAllKeys: jest.fn(storage.getAllKeys),
+    setItem: jest.fn(storage.setItem),
+    removeItem: jest.fn(storage.removeItem),
+  };
 }
 
 function createSnapshotFile(initialText: string | null) {
@@ -69,6 +77,7 @@ export function createTestServices(options: ServiceOptions = {}) {
       acquireWakeLock: jest.fn(() => jest.fn()),
       readClipboardText: jest.fn().mockResolvedValue(''),
       setColorScheme: jest.fn(),
+      setAccessibilityFocus: jest.fn(),
     },
   };
 }

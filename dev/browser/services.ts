@@ -36,5 +36,5 @@ export const browserServices: Partial<Services> = {
     writeText: (text) => Promise.resolve().then(() => sessionStorage.setItem(SNAPSHOT_KEY, text)),
     deleteFiles: () => Promise.resolve().then(() => sessionStorage.removeItem(SNAPSHOT_KEY)),
   },
-  device: { ...device, setColorScheme: noop },
+  device: { ...device, setColorScheme: noop, setAccessibilityFocus: noop },
 };

@@ -42,7 +42,16 @@ function getStoredValues({
   };
 }
 
+async function emulateDevice(
+  { page, devTools }: AppPage,
+  { viewport, insets }: typeof DEVICES.phone,
+): Promise<void> {
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(viewport);
+}
+
 async function openScene(app: AppPage, scene: Scene): Promise<void> {
+  await emulateDevice(app, DEVICES.phone);
   await app.page.clock.install({ time: SCENE_TIME.toDate() });
   await app.page.addInitScript(
     ({ storedValues, snapshotText }) => {
@@ -54,17 +63,17 @@ async function openScene(app: AppPage, scene: Scene): Promise<void> {
   await app.page.goto(`/?${scene.query ?? ''}`);
   await app.getControl('heading', 'EvenSides').waitFor();
   for (const runStep of scene.steps ?? []) await runStep(app);
-  await app.page.waitForTimeout(BUSY_STATE_WAIT_MS);
 }
 
-async function saveScreenshots({ page }: AppPage, sceneName: string, language: Language): Promise<void> {
+async function saveScreenshots(app: AppPage, sceneName: string, language: Language): Promise<void> {
+  const { page } = app;
   // With the clock paused, a toast stays for all the captures.
   await page.clock.setFixedTime(SCENE_TIME.toDate());
   await page.clock.pauseAt(SCENE_TIME.toDate());
-  const devTools = await page.context().newCDPSession(page);
-  for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    await page.setViewportSize(viewport);
+  await page.clock.setSystemTime(SCENE_TIME.add(1, 'minute').toDate());
+  await page.clock.runFor(BUSY_STATE_WAIT_MS);
+  for (const [deviceName, device] of Object.entries(DEVICES)) {
+    await emulateDevice(app, device);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.mouse.move(-1, -1);

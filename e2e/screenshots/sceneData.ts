@@ -16,6 +16,16 @@ export const PURCHASED_PRO = { proUntil: null, purchasedPro: true };
 
 export const CLASS = sampleClass;
 export const SPORTS_DAY = sampleSportsDay;
+export const SCHOOL: Roster = {
+  ...createSampleRoster(
+    'school',
+    'Whole school',
+    range(1000).map((index) => `Pupil ${index + 1}`),
+    [],
+  ),
+  splitMode: 'perTeam',
+  splitValue: 2,
+};
 export const EMPTY = createSampleRoster('empty', 'Volleyball Club', [], []);
 
 export const FUTSAL: Roster = {

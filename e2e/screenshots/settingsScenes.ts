@@ -1,21 +1,12 @@
-import { range } from 'es-toolkit';
-
 import { serializeBackup } from '@/storage/backup';
 
-import { createSampleRoster } from '../../dev/sampleRosters';
 import { createRosterScene } from './rosterScenes';
 import { enterText, pressButton, type Scene, type Step } from './scene';
-import { addWeeklyHistory, CLASS, FUTSAL, LONG_NAMES, SPORTS_DAY } from './sceneData';
+import { addWeeklyHistory, CLASS, FUTSAL, LONG_NAMES, SCHOOL, SPORTS_DAY } from './sceneData';
 
 const rosters = [FUTSAL, CLASS];
 const backupText = serializeBackup([addWeeklyHistory(FUTSAL, [4, 6]), LONG_NAMES, SPORTS_DAY]);
-const fullRoster = createSampleRoster(
-  'full',
-  'Whole school',
-  range(1000).map((index) => `Pupil ${index + 1}`),
-  [],
-);
-const fullHistoryRoster = addWeeklyHistory(FUTSAL, new Array<number>(3100).fill(4));
+const fullHistoryRoster = addWeeklyHistory(FUTSAL, new Array<number>(3400).fill(4));
 
 const openUnlock = pressButton((t) => t('pro.unlock'));
 const watchAd = [openUnlock, pressButton((t) => t('unlock.watchAd'))];
@@ -78,11 +69,11 @@ export const SETTINGS_SCENES: Record<string, Scene> = {
   'fault-snapshot': { snapshotText: backupText },
   'fault-snapshot-discard': {
     snapshotText: backupText,
-    steps: [pressButton((t) => t('snapshot.startFresh'))],
+    steps: [pressButton((t) => t('snapshot.decline'))],
   },
   'fault-crash': { rosters, steps: [failRender] },
   'fault-member-limit': createRosterScene(
-    fullRoster,
+    SCHOOL,
     pressButton((t) => t('roster.add')),
     enterText('Zoe'),
     pressButton((t) => t('common.save')),

@@ -2,7 +2,6 @@ import { range } from 'es-toolkit';
 
 import type { Roster } from '@/domain/roster/types';
 
-import { createSampleRoster } from '../../dev/sampleRosters';
 import { createRosterScene } from './rosterScenes';
 import { pressButton, pressControl, type Scene, type Step } from './scene';
 import {
@@ -13,19 +12,9 @@ import {
   FUTSAL,
   FUTSAL_WITH_RULES,
   LONG_NAMES,
+  SCHOOL,
   SPORTS_DAY,
 } from './sceneData';
-
-const SCHOOL: Roster = {
-  ...createSampleRoster(
-    'school',
-    'Whole school',
-    range(1000).map((index) => `Pupil ${index + 1}`),
-    [],
-  ),
-  splitMode: 'perTeam',
-  splitValue: 2,
-};
 
 const createSettingsScene = (roster: Roster, ...steps: Step[]) =>
   createRosterScene(

@@ -21,5 +21,5 @@ export function Badge({ label, isAccented = false }: { label: string; isAccented
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', borderWidth: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  badge: { maxWidth: '100%', borderWidth: 1, paddingHorizontal: 6, paddingVertical: SPACING.xs },
 });

@@ -14,7 +14,7 @@ export function BrandBar({ children }: { children?: ReactNode }) {
   return (
     <TopBar>
       <View style={[layout.row, styles.brand]}>
-        <Logo size={26} colors={colors} />
+        <Logo size={24} colors={colors} />
         <Text variant="title" role="heading" allowFontScaling={false}>
           Even
           <Text variant="title" color="primary" allowFontScaling={false}>
@@ -28,5 +28,5 @@ export function BrandBar({ children }: { children?: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  brand: { flexGrow: 1, gap: 6, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
 });

@@ -9,6 +9,9 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The border and padding beside a label. Subtract it to align a text button with other text. */
+export const BUTTON_INSET = 7;
+
 type ButtonColors = { background: ColorRole; border: ColorRole; content: ColorRole };
 
 const VARIANT_COLORS = {
@@ -82,8 +85,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
+    gap: 6,
+    paddingHorizontal: BUTTON_INSET - 1,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
   },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout, SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
 
-import { Button } from './Button';
+import { Button, BUTTON_INSET } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -48,12 +48,11 @@ export function Callout({ severity, message, actions = [] }: Props) {
 const styles = StyleSheet.create({
   callout: { flexDirection: 'row', gap: 10, padding: SPACING.md, paddingLeft: 14, borderWidth: 1 },
   edge: { position: 'absolute', top: -1, bottom: -1, left: -1, width: 3 },
-  // The negative margins cancel the buttons' padding, which aligns their labels with the message.
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.sm,
-    marginLeft: -9,
+    columnGap: SPACING.md,
+    marginLeft: -BUTTON_INSET,
     marginBottom: -10,
   },
 });

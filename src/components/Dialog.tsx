@@ -7,9 +7,9 @@ import { useAppTheme } from '@/theme/theme';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Entrance } from './Entrance';
+import { ModalHeading } from './ModalHeading';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 export type DialogContent = {
   title: string;
@@ -21,7 +21,6 @@ export type DialogContent = {
 export function Dialog({ title, message, confirmation, onClose }: DialogContent & { onClose: () => void }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  useAnnouncement(title);
 
   function handleConfirm() {
     onClose();
@@ -39,9 +38,7 @@ export function Dialog({ title, message, confirmation, onClose }: DialogContent 
           alwaysBounceVertical={false}
           style={styles.body}
         >
-          <Text variant="teamTitle" role="heading">
-            {title}
-          </Text>
+          <ModalHeading title={title} variant="teamTitle" />
           <Text color="onSurfaceVariant">{message}</Text>
         </ScrollView>
         <ButtonRow>

@@ -30,6 +30,7 @@ export function MemberPickerSheet({ header, members, isChecked, onToggle, ...she
         {...SHEET_SCROLL_PROPS}
         data={searchMembers(members, query)}
         initialNumToRender={16}
+        windowSize={5}
         ListHeaderComponent={
           <View style={layout.listHeader}>
             {header}

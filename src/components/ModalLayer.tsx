@@ -19,7 +19,7 @@ export function ModalLayer({ onDismiss, style, children }: Props) {
   }, []);
 
   return (
-    <View aria-modal onAccessibilityEscape={onDismiss} style={[StyleSheet.absoluteFill, style]}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onDismiss} style={[StyleSheet.absoluteFill, style]}>
       <Pressable
         aria-hidden
         tabIndex={-1}

@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useMemo } from 'react';
@@ -34,6 +35,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
     <I18nextProvider i18n={i18n}>
       <PaperProvider theme={theme}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <NavigationBar style="auto" />
         {children}
       </PaperProvider>
     </I18nextProvider>

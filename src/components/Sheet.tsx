@@ -12,8 +12,8 @@ import { useDialog } from './DialogHost';
 import { Entrance } from './Entrance';
 import { Footer } from './Footer';
 import { IconButton } from './IconButton';
+import { ModalHeading } from './ModalHeading';
 import { ModalLayer } from './ModalLayer';
-import { Text } from './Text';
 
 const SLIDE_DISTANCE = 240;
 
@@ -66,9 +66,7 @@ export function Sheet({ title, children, footer, hasUnsavedChanges, isFullHeight
           <View
             style={[styles.header, { backgroundColor: colors.appBar, borderColor: colors.outlineVariant }]}
           >
-            <Text variant="section" role="heading" style={layout.fill}>
-              {title}
-            </Text>
+            <ModalHeading title={title} variant="section" style={layout.fill} />
             <IconButton icon="x" label={t('common.close')} onPress={dismissSheet} />
           </View>
           {children}

@@ -30,7 +30,7 @@ export function Text({
     <PaperText
       variant={variant}
       style={[
-        { color: colors[color] },
+        { color: colors[color], minWidth: 0, flexShrink: 0 },
         isCentered && { textAlign: 'center' },
         isNumeric && { fontVariant: ['tabular-nums'] },
         style,

@@ -5,7 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 type Props = Omit<ComponentProps<typeof TouchableRipple>, 'children'> & {
   role: Role;
   label: string;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** The base of every control. It shows the pressed state, and requires a role and a label. */

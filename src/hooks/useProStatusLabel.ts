@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/i18n/useFormatters';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useSelector } from '@/store/hooks';
 
 export function useProStatusLabel(): string {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const { formatTime } = useDateFormatters();
   const { purchasedPro, proUntil } = useSelector((state) => state.entitlement);
   const isProActive = useSelector((state) => state.isProActive);
   if (purchasedPro) return t('pro.purchased');

@@ -24,9 +24,10 @@ export function useTeamSharing() {
   const [imageProps, setImageProps] = useState<TeamsImageProps | null>(null);
   const reportFailure = () => showToast('error', t('share.failed'));
 
-  const [isSharingText, shareText] = useBusyAction((teams: DisplayTeam[]) =>
-    sharing.shareText(formatShareText(teams, formatTeamName)).catch(reportFailure),
-  );
+  const [isSharingText, shareText] = useBusyAction((teams: DisplayTeam[]) => {
+    // Not awaited: on iOS the promise never settles when the user cancels inside the receiving app.
+    sharing.shareText(formatShareText(teams, formatTeamName)).catch(reportFailure);
+  });
 
   function offerText(teams: DisplayTeam[]): void {
     showDialog({

@@ -16,13 +16,13 @@ export type RewardedAds = {
 
 export type Billing = { restore: () => Promise<{ purchasedPro: boolean }> };
 
-export type CapturableView = ComponentRef<typeof View>;
+export type HostView = ComponentRef<typeof View>;
 
 /** Each method opens the system share sheet. It resolves when the user cancels, and rejects on a failure. */
 export type Sharing = {
   shareText: (text: string) => Promise<void>;
   /** Captures `view` as a PNG at the device's pixel ratio. */
-  shareImage: (fileName: string, view: CapturableView) => Promise<void>;
+  shareImage: (fileName: string, view: HostView) => Promise<void>;
   shareJson: (fileName: string, json: string) => Promise<void>;
   /** Deletes the files that sharing wrote. */
   deleteFiles: () => Promise<void>;
@@ -58,6 +58,7 @@ export type Device = {
   playHaptic: (effect: HapticEffect) => void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => () => void;
+  setAccessibilityFocus: (view: HostView) => void;
   readClipboardText: () => Promise<string>;
   /** Sets the appearance of system UI: the keyboard, the share sheet and the navigation bar. */
   setColorScheme: (colorScheme: 'system' | 'light' | 'dark') => void;

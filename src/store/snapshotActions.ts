@@ -1,5 +1,6 @@
 import { attemptAsync } from 'es-toolkit';
 
+import { pickRecords } from '@/domain/roster/records';
 import { createRestorePlan } from '@/domain/roster/restorePlan';
 import type { Roster } from '@/domain/roster/types';
 import { createSnapshot } from '@/storage/snapshot';
@@ -23,13 +24,15 @@ export function createSnapshotActions(
     baselineRosters ??= getState().rosters;
   }
 
-  /** Offers the snapshot if it has rosters, unless it is deleted during the read. */
-  async function loadSnapshotOffer(): Promise<void> {
+  /** Offers the snapshot's rosters, or those of them in `rosterIds`, unless it is deleted during the read. */
+  async function loadSnapshotOffer(rosterIds?: string[]): Promise<void> {
     const initialDeleteCount = deleteCount;
     const [readError, backup] = await attemptAsync(snapshot.readBackup);
     if (deleteCount !== initialDeleteCount) return;
+    const allRosters = backup?.rosters ?? [];
+    const rosters = rosterIds ? pickRecords(allRosters, rosterIds) : allRosters;
     setState({
-      snapshotOffer: backup?.rosters.length ? backup : null,
+      snapshotOffer: backup && rosters.length > 0 ? { ...backup, rosters } : null,
       isSnapshotUnreadable: readError !== null,
     });
   }
@@ -58,6 +61,8 @@ export function createSnapshotActions(
 
   async function deleteSnapshot(): Promise<void> {
     deleteCount++;
+    // Rosters that remain need a new snapshot, even without a change.
+    if (getState().rosters.length > 0) baselineRosters = [];
     setState({ snapshotOffer: null, isSnapshotUnreadable: false });
     await snapshot.deleteFiles();
   }

@@ -53,15 +53,14 @@ export function createStorageActions(
   }
 
   async function discardUnreadableData(): Promise<void> {
-    const { rosters, settings, entitlement, unreadableData, isSnapshotUnreadable } = getState();
+    const { settings, entitlement, unreadableData, isSnapshotUnreadable } = getState();
     database.removeUnreadableKeys();
     database.saveSettings(settings);
     database.saveEntitlement(entitlement);
     setState({ unreadableData: database.getUnreadableData() });
 
-    const hasDiscardedLastRoster = rosters.length === 0 && unreadableData.rosterIds.length > 0;
     if (isSnapshotUnreadable) await deleteSnapshot();
-    else if (hasDiscardedLastRoster) await loadSnapshotOffer();
+    else if (unreadableData.rosterIds.length > 0) await loadSnapshotOffer(unreadableData.rosterIds);
   }
 
   /** Rejects when any key or file remains. */

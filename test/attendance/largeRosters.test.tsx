@@ -45,7 +45,7 @@ describe('search', () => {
     expect(screen.getByText('Present: 999 / 1000')).toBeOnTheScreen();
   });
 
-  test.failing('does not hide a member who has just been added', async () => {
+  test('does not hide a member who has just been added', async () => {
     await renderRoster(buildRoster([buildMember('Sato')]));
     await pressButton('Search');
     await enterText('Search names', 'Kondou');
@@ -114,7 +114,7 @@ describe('Rate mode', () => {
     expect(getRadio('Leader')).toBeChecked();
   });
 
-  test.failing('keeps the chosen tag when a new tag is cancelled', async () => {
+  test('keeps the chosen tag when a new tag is cancelled', async () => {
     await renderTagMode([GK_TAG, LEADER_TAG]);
     await pressRadio('Leader');
 

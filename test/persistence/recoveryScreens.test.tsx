@@ -101,10 +101,10 @@ describe('the snapshot', () => {
     expect(screen.getAllByRole('button', { name: /^(Futsal|Chess)$/ })).toHaveLength(2);
   });
 
-  test('is not offered again after a confirmed Start fresh', async () => {
+  test('is not offered again after a confirmed Do not restore', async () => {
     const services = await renderApp({ snapshotText });
 
-    await pressButtons('Start fresh', 'Delete');
+    await pressButtons('Do not restore', 'Delete');
     await restartApp(services);
 
     expect(screen.getByRole('button', { name: 'Create your first roster' })).toBeOnTheScreen();

@@ -6,6 +6,11 @@ import { CHESS, CORRUPT_TEXT, FUTSAL, FUTSAL_KEY, STORAGE_ERROR } from './sample
 import { blockNextCall, flushMicrotasks, loadStore, renameRoster, startStore } from './storeHelpers';
 
 const snapshotText = serializeBackup([FUTSAL]);
+const ONE_OF_TWO_ROSTERS_CORRUPT = {
+  snapshotText: serializeBackup([FUTSAL, CHESS]),
+  rosters: [CHESS],
+  textByKey: { [FUTSAL_KEY]: CORRUPT_TEXT },
+};
 
 async function readSnapshotNames({ snapshotFile }) {
   return parseBackup(await snapshotFile.readText()).backup?.rosters.map((roster) => roster.name);
@@ -110,6 +115,24 @@ describe('the snapshot is offered', () => {
 
     expect(store.getState().snapshotOffer?.rosters).toEqual([FUTSAL]);
   });
+
+  test('with only the discarded roster when others are readable', async () => {
+    const { store } = await startStore(ONE_OF_TWO_ROSTERS_CORRUPT);
+
+    await store.actions.discardUnreadableData();
+
+    expect(store.getState().snapshotOffer?.rosters).toEqual([FUTSAL]);
+  });
+});
+
+test('the remaining rosters get a new snapshot after an offer is declined', async () => {
+  const { services, actions } = await startStore(ONE_OF_TWO_ROSTERS_CORRUPT);
+  await actions.discardUnreadableData();
+  await actions.deleteSnapshot();
+
+  await actions.saveSnapshot();
+
+  expect(await readSnapshotNames(services)).toEqual([CHESS.name]);
 });
 
 describe('the snapshot is not offered', () => {

@@ -40,7 +40,7 @@ describe('a pair that is both together and apart', () => {
     expect(getAlertTexts()).toContain(APART_WARNING);
   });
 
-  test.failing('is not named again by Undo', async () => {
+  test('is not named again by Undo', async () => {
     await renderResult(roster, WITH_PRO);
     await pressButtons('Show who', 'Abe', 'Ito');
 

@@ -68,7 +68,7 @@ describe('loading', () => {
 
     await pressButton('Watch ad');
 
-    expect(screen.getByText('Pro is unlocked.')).toBeOnTheScreen();
+    expect(screen.getByText('It is yours until tomorrow, 19:05.')).toBeOnTheScreen();
     expect(getAlertTexts()).toEqual([]);
   });
 });
@@ -172,6 +172,6 @@ describe('the tracking prompt', () => {
 
     await pressButton('Watch ad');
 
-    expect(screen.getByText('Pro is unlocked.')).toBeOnTheScreen();
+    expect(screen.getByText('It is yours until tomorrow, 19:05.')).toBeOnTheScreen();
   });
 });

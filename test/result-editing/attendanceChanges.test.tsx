@@ -105,7 +105,7 @@ describe('a new person', () => {
   test('joins the roster', async () => {
     await addNewPerson('Kato');
 
-    await pressButton('Back');
+    await pressButtons('Confirm', 'Back');
     expect(getCheckbox('Kato is here')).toBeChecked();
   });
 });

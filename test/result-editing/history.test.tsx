@@ -19,7 +19,6 @@ describe('Confirm', () => {
   test.each([
     ['saves once when pressed twice', ['Confirm', 'Confirmed'], ['Abe, Ito', 'Mori, Sato']],
     ['updates its entry after a swap', ['Confirm', 'Ito', 'Sato', 'Confirm'], ['Abe, Sato', 'Ito, Mori']],
-    ['is needed again for a swap to be saved', ['Confirm', 'Ito', 'Sato'], ['Abe, Ito', 'Mori, Sato']],
     [
       'starts a new entry after a Redo',
       ['Confirm', 'Redo', 'Confirm'],
@@ -33,6 +32,15 @@ describe('Confirm', () => {
 
     await pressButtons('Back', 'History');
     expect(getHistoryTeams()).toEqual(expectedTeams);
+  });
+
+  test('is needed again for a swap to be saved', async () => {
+    await renderResult(buildRatedRoster());
+
+    await pressButtons('Confirm', 'Ito', 'Sato');
+
+    await pressButtons('Back', 'Discard', 'History');
+    expect(getHistoryTeams()).toEqual(['Abe, Ito', 'Mori, Sato']);
   });
 
   test('updates its entry after a departure', async () => {

@@ -105,7 +105,7 @@ describe('a team name', () => {
     expect(getAlertTexts()).toEqual(['That name is already in use.']);
   });
 
-  test.failing('stays unique when it is reused in a split with fewer teams', async () => {
+  test('stays unique when it is reused in a split with fewer teams', async () => {
     const teamStyles = [null, null, 'Tigers'].map((name, colorIndex) => ({ name, colorIndex }));
     await renderGreenTigers(buildRatedRoster({ teamStyles }));
 

@@ -117,7 +117,7 @@ describe('Android Back', () => {
     expect(getButton('Split teams')).toBeOnTheScreen();
   });
 
-  test.failing('closes the search and stays in the roster', async () => {
+  test('closes the search and stays in the roster', async () => {
     const pressBack = mockBackButton();
     await renderRoster(buildRatedRoster());
     await pressButton('Search');

@@ -142,7 +142,7 @@ describe('the list', () => {
     expect(getRosterNames()).toEqual(['Volleyball', 'Class', 'Basketball']);
   });
 
-  test.failing('updates "Used today" when the app returns to the foreground on the next day', async () => {
+  test('updates "Used today" when the app returns to the foreground on the next day', async () => {
     const suspendAppUntil = mockAppState();
     await renderApp({ rosters: [buildUsedRoster('Class', new Date(2027, 0, 12, 9))] });
 

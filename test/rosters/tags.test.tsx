@@ -75,7 +75,7 @@ describe('Manage tags', () => {
     expect(screen.getAllByRole('button', { name: 'GK' })).toHaveLength(2);
   });
 
-  test.failing('keeps the order of its rosters after an edit', async () => {
+  test('keeps the order of its rosters after an edit', async () => {
     await renderManageTags([TAGGED_ROSTER, buildRoster([], { id: 'class', name: 'Class' })]);
     await pressButton('New tag in Futsal');
     await enterText('Tag name', 'Leader');

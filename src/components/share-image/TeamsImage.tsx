@@ -6,8 +6,9 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Logo } from '@/components/Logo';
 import { countMembers, type DisplayTeam } from '@/domain/teams/displayTeams';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useFormatters } from '@/i18n/useFormatters';
-import type { CapturableView } from '@/services/types';
+import type { HostView } from '@/services/types';
 import { DARK_COLORS } from '@/theme/colors';
 
 import { ImageCard } from './ImageCard';
@@ -18,7 +19,7 @@ const BAND_COUNT = 11;
 
 export type ImageContent = { rosterName: string; timestamp: string; teams: DisplayTeam[] };
 
-export type RenderedImage = { view: CapturableView; heightPx: number };
+export type RenderedImage = { view: HostView; heightPx: number };
 
 export type TeamsImageProps = ImageContent & {
   imageLayout: ImageLayout;
@@ -28,8 +29,9 @@ export type TeamsImageProps = ImageContent & {
 /** The view that "Share image" captures. Render it before an opaque screen, which then covers it. */
 export function TeamsImage({ rosterName, timestamp, teams, imageLayout, onRender }: TeamsImageProps) {
   const { t } = useTranslation();
-  const { formatCaption, formatFullDate } = useFormatters();
-  const viewRef = useRef<CapturableView>(null);
+  const { formatCaption } = useFormatters();
+  const { formatFullDate } = useDateFormatters();
+  const viewRef = useRef<HostView>(null);
   const styles = createImageStyles(imageLayout);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent) {

@@ -42,7 +42,7 @@ export function createImageStyles(imageLayout: ImageLayout) {
       paddingHorizontal: (cardPadding + namePadding) * unit,
       paddingVertical: 6 * unit,
     },
-    teamName: { ...createTextStyle('teamTitle', 19, DARK_COLORS.onTeamColor), flex: 1 },
+    teamName: { ...createTextStyle('teamTitle', 19, DARK_COLORS.onTeamColor), flex: 1, minWidth: 0 },
     teamSize: createTextStyle('label', 14, DARK_COLORS.onTeamColor),
     names: { flexDirection: 'row', flexWrap: 'wrap', padding: cardPadding * unit },
     nameCell: {
@@ -53,7 +53,11 @@ export function createImageStyles(imageLayout: ImageLayout) {
       paddingHorizontal: namePadding * unit,
       paddingVertical: 4 * unit,
     },
-    name: { ...createTextStyle('resultName', nameFontSize, DARK_COLORS.onSurface), flexShrink: 1 },
+    name: {
+      ...createTextStyle('resultName', nameFontSize, DARK_COLORS.onSurface),
+      flexShrink: 1,
+      minWidth: 0,
+    },
     skill: createTextStyle('label', 16, DARK_COLORS.primary),
     brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 * unit },
     brandName: createTextStyle('label', 15, DARK_COLORS.onSurface),

@@ -23,11 +23,13 @@ export function deleteMember(roster: Roster, memberId: string): Roster {
   return removeDanglingReferences({ ...roster, members: omitRecord(roster.members, memberId) });
 }
 
+/** An unchanged member keeps its identity, so that its row does not re-render. */
 export function setAttendance(roster: Roster, isPresent: (memberId: string) => boolean): Roster {
-  return {
-    ...roster,
-    members: roster.members.map((member) => ({ ...member, present: isPresent(member.id) })),
-  };
+  const members = roster.members.map((member) => {
+    const present = isPresent(member.id);
+    return present === member.present ? member : { ...member, present };
+  });
+  return { ...roster, members };
 }
 
 export function getPresentMembers(roster: Roster): Member[] {

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getNameKey } from '@/domain/names/normalizeName';
 import type { Roster, TeamStyle } from '@/domain/roster/types';
 
 export const TEAM_COLOR_COUNT = 8;
@@ -18,7 +19,7 @@ export function getTeamStyle(roster: Roster, teamIndex: number): TeamStyle {
 
 /**
  * Colours stay distinct within each cycle of `TEAM_COLOR_COUNT` teams: the team that had the new colour
- * receives the previous one.
+ * receives the previous one. Names stay distinct too: the team that had the new name returns to its default.
  */
 export function setTeamStyle(roster: Roster, teamIndex: number, newStyle: TeamStyle): Roster {
   const getCycleIndex = (index: number) => Math.floor(index / TEAM_COLOR_COUNT);
@@ -30,7 +31,11 @@ export function setTeamStyle(roster: Roster, teamIndex: number, newStyle: TeamSt
     const style = getTeamStyle(roster, index);
     const hasNewColor =
       style.colorIndex === newStyle.colorIndex && getCycleIndex(index) === getCycleIndex(teamIndex);
-    return hasNewColor ? { ...style, colorIndex: previousColorIndex } : style;
+    const hasNewName = getNameKey(style.name ?? '') === getNameKey(newStyle.name ?? '');
+    return {
+      name: hasNewName ? null : style.name,
+      colorIndex: hasNewColor ? previousColorIndex : style.colorIndex,
+    };
   });
   return { ...roster, teamStyles };
 }

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { createRestorePlan, type RestoreChoice, type RestoreItem } from '@/domain/roster/restorePlan';
 import { useLimitCheck } from '@/hooks/useLimitCheck';
-import { useFormatters } from '@/i18n/useFormatters';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
 import type { Backup } from '@/storage/backup';
 import { useActions, useSelector } from '@/store/hooks';
 import { selectStoredRosterIds } from '@/store/selectors';
@@ -20,7 +20,7 @@ import { RestoreRow } from './RestoreRow';
 
 export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatDayAndTime } = useDateFormatters();
   const { restoreRosters } = useActions();
   const checkLimit = useLimitCheck();
   const storedRosterIds = useSelector(useShallow(selectStoredRosterIds));

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { PanelRow } from '@/components/Panel';
 import { Text } from '@/components/Text';
 import type { DisplayTeam } from '@/domain/teams/displayTeams';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
 import { useFormatters } from '@/i18n/useFormatters';
 import { SPACING } from '@/theme/metrics';
 import { useAppTheme } from '@/theme/theme';
@@ -28,7 +29,8 @@ export function EntryHeader({
   onDelete,
 }: Props) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatSplitSize } = useFormatters();
+  const { formatSplitSize } = useFormatters();
+  const { formatDayAndTime } = useDateFormatters();
   const { colors } = useAppTheme();
   return (
     <PanelRow isFirst>

@@ -85,7 +85,7 @@ export function PasteSheet({ navigation, route }: RouteProps<'PasteSheet'>) {
             {...SHEET_SCROLL_PROPS}
             data={rows}
             initialNumToRender={16}
-            windowSize={7}
+            windowSize={5}
             ListHeaderComponent={listHeader}
             renderItem={({ item: row, index }) => (
               <PanelRow isFirst={index === 0}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, BUTTON_INSET } from '@/components/Button';
 import { CheckIndicator } from '@/components/CheckIndicator';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   text: { maxWidth: '100%' },
-  someoneElse: { alignSelf: 'flex-start', marginLeft: 41, marginTop: -SPACING.sm },
+  someoneElse: { alignSelf: 'flex-start', marginLeft: 50 - BUTTON_INSET, marginTop: -SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import {
   applyPasteEdits,
@@ -11,9 +11,11 @@ import type { Member } from '@/domain/roster/types';
 export function usePastePreview(members: Member[]) {
   const [text, setText] = useState('');
   const [editByRowId, setEditByRowId] = useState(new Map<string, PasteRowEdit>());
+  // The field shows each keystroke before a long list is parsed again.
+  const parsedText = useDeferredValue(text);
   const parsedRows = useMemo(
-    () => (isPasteTooLong(text) ? [] : createPasteRows(text, members)),
-    [text, members],
+    () => (isPasteTooLong(parsedText) ? [] : createPasteRows(parsedText, members)),
+    [parsedText, members],
   );
   const rows = useMemo(
     () => applyPasteEdits(parsedRows, editByRowId, members),

@@ -9,14 +9,14 @@ import { RosterSummaryRow } from '@/components/RosterSummaryRow';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useLimitCheck } from '@/hooks/useLimitCheck';
-import { useFormatters } from '@/i18n/useFormatters';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
 import type { Backup } from '@/storage/backup';
 import { useActions } from '@/store/hooks';
 
 /** Replaces the navigator until the user decides, since a new roster would end the offer at the next start. */
 export function SnapshotOfferScreen({ snapshot }: { snapshot: Backup }) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatDayAndTime } = useDateFormatters();
   const { restoreSnapshot, deleteSnapshot } = useActions();
   const showDialog = useDialog();
   const checkLimit = useLimitCheck();
@@ -43,7 +43,7 @@ export function SnapshotOfferScreen({ snapshot }: { snapshot: Backup }) {
       header={<BrandBar />}
       footer={
         <>
-          <Button label={t('snapshot.startFresh')} onPress={requestDiscard} />
+          <Button label={t('snapshot.decline')} onPress={requestDiscard} />
           <Button variant="primary" label={t('backup.restore', { rosters })} onPress={restoreAndReport} />
         </>
       }

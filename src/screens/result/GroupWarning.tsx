@@ -15,6 +15,8 @@ export function GroupWarning({ kind, roster, warnings }: Props) {
   const { formatList } = useFormatters();
   const [expandedWarnings, setExpandedWarnings] = useState<SplitWarning[] | null>(null);
   const isExpanded = expandedWarnings === warnings;
+  // Undo brings back an earlier `warnings` array, which must be collapsed again.
+  if (expandedWarnings !== null && !isExpanded) setExpandedWarnings(null);
   const unmetGroups = warnings.flatMap((warning) => (warning.kind === kind ? [warning.memberIds] : []));
   if (unmetGroups.length === 0) return null;
 

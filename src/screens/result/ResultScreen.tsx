@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { TitleBar } from '@/components/TopBar';
 import { useBusyAction } from '@/components/useBusyAction';
+import { isSplitConfirmed } from '@/domain/roster/history';
 import { getResultDisplayTeams } from '@/domain/teams/displayTeams';
 import { useLimitCheck } from '@/hooks/useLimitCheck';
 import { useRosterEditor } from '@/hooks/useRosterEditor';
@@ -22,6 +23,7 @@ import { layout } from '@/theme/metrics';
 import { ConfirmButton } from './ConfirmButton';
 import { ResultNotices } from './ResultNotices';
 import { TeamList } from './TeamList';
+import { useEditProtection } from './useEditProtection';
 
 export function ResultScreen({ navigation, route }: RouteProps<'Result'>) {
   const { rosterId } = route.params;
@@ -38,7 +40,9 @@ export function ResultScreen({ navigation, route }: RouteProps<'Result'>) {
   const canUndo = useSelector((state) => state.revisions.length > 1);
   const canShowSkill = useSelector((state) => state.settings.showSkillOnResult);
   const teams = getResultDisplayTeams(roster, revision, canShowSkill && roster.showSkill);
+  const isConfirmed = isSplitConfirmed(roster, revision.historyEntryId, revision.teams);
 
+  useEditProtection(isConfirmed);
   useEffect(() => device.acquireWakeLock(), [device]);
   // All changes made in the attendance sheet apply as one revision when it closes.
   useFocusEffect(useCallback(() => syncTeamAttendance(rosterId), [syncTeamAttendance, rosterId]));
@@ -100,7 +104,7 @@ export function ResultScreen({ navigation, route }: RouteProps<'Result'>) {
           onPress={runRedo}
           style={layout.fill}
         />
-        <ConfirmButton roster={roster} revision={revision} />
+        <ConfirmButton rosterId={rosterId} isConfirmed={isConfirmed} />
       </ButtonRow>
     </>
   );

@@ -54,21 +54,23 @@ export function TeamCard({ segment, nameLayout, selectedMemberId, onMemberPress,
       )}
       <View
         style={[
-          styles.names,
-          isFirst && styles.firstNames,
-          isLast && styles.lastNames,
+          styles.body,
+          isFirst && styles.firstBody,
+          isLast && styles.lastBody,
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
-        {members.map((member) => (
-          <NameCell
-            key={member.id}
-            member={member}
-            nameLayout={nameLayout}
-            isSelected={member.id === selectedMemberId}
-            onPress={() => onMemberPress(member)}
-          />
-        ))}
+        <View style={styles.nameGrid}>
+          {members.map((member) => (
+            <NameCell
+              key={member.id}
+              member={member}
+              nameLayout={nameLayout}
+              isSelected={member.id === selectedMemberId}
+              onPress={() => onMemberPress(member)}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -87,13 +89,9 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   title: { maxWidth: '100%' },
-  names: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: CARD_PADDING,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  firstNames: { paddingTop: CARD_PADDING },
-  lastNames: { paddingBottom: CARD_PADDING - 1, borderBottomWidth: 1, marginBottom: SPACING.md },
+  // Yoga resolves a cell's percentage `minWidth` without its row's padding and border, so the grid has neither.
+  nameGrid: { flexDirection: 'row', flexWrap: 'wrap' },
+  body: { paddingHorizontal: CARD_PADDING, borderLeftWidth: 1, borderRightWidth: 1 },
+  firstBody: { paddingTop: CARD_PADDING },
+  lastBody: { paddingBottom: CARD_PADDING - 1, borderBottomWidth: 1, marginBottom: SPACING.md },
 });

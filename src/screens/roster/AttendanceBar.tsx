@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button, BUTTON_INSET } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { getPresentMembers, setAttendance } from '@/domain/roster/members';
 import { useRosterEditor } from '@/hooks/useRosterEditor';
@@ -52,10 +52,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: 7,
+    paddingHorizontal: SPACING.lg - BUTTON_INSET,
     paddingVertical: 2,
   },
-  counter: { paddingLeft: 9, paddingVertical: SPACING.xs },
+  counter: { paddingLeft: BUTTON_INSET, paddingVertical: SPACING.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
   progressTrack: { height: 3, flexDirection: 'row' },
 });

@@ -4,19 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
-import { useAppNavigation } from '@/navigation/routes';
 import { layout } from '@/theme/metrics';
 
 import { AttendanceBar } from './AttendanceBar';
 import { AttendanceRow } from './AttendanceRow';
 import { MemberList } from './MemberList';
 import { SplitTeamsButton } from './SplitTeamsButton';
+import { useSheetNavigation } from './useSheetNavigation';
 
 type Props = { rosterId: string; topBar: ReactNode; query: string; onRate: () => void };
 
 export function AttendanceMode({ rosterId, topBar, query, onRate }: Props) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openSheet = useSheetNavigation(rosterId);
   return (
     <Screen
       avoidsKeyboard
@@ -36,13 +36,13 @@ export function AttendanceMode({ rosterId, topBar, query, onRate }: Props) {
             <Button
               icon="user-plus"
               label={t('roster.add')}
-              onPress={() => navigation.navigate('MemberSheet', { rosterId })}
+              onPress={() => openSheet('MemberSheet')}
               style={styles.button}
             />
             <Button
               icon="clipboard"
               label={t('paste.title')}
-              onPress={() => navigation.navigate('PasteSheet', { rosterId })}
+              onPress={() => openSheet('PasteSheet')}
               style={styles.button}
             />
             <Button icon="star" label={t('roster.rate')} onPress={onRate} style={styles.button} />

@@ -10,20 +10,20 @@ import { pickRecords } from '@/domain/roster/records';
 import type { Member } from '@/domain/roster/types';
 import { useRosterEditor } from '@/hooks/useRosterEditor';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { useSelector } from '@/store/hooks';
 import { selectRoster } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
 
 import { SkillDots } from './SkillDots';
+import { useSheetNavigation } from './useSheetNavigation';
 
 const MAX_VISIBLE_TAG_COUNT = 3;
 
 export function AttendanceRow({ rosterId, member }: { rosterId: string; member: Member }) {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
-  const navigation = useAppNavigation();
+  const openSheet = useSheetNavigation(rosterId);
   const { device } = useServices();
   const editRoster = useRosterEditor(rosterId);
   const rosterTags = useSelector((state) => selectRoster(state, rosterId).tags);
@@ -53,7 +53,7 @@ export function AttendanceRow({ rosterId, member }: { rosterId: string; member: 
           t('skill.level', { level: member.skill }),
           ...tags.map((tag) => tag.label),
         ])}
-        onPress={() => navigation.navigate('MemberSheet', { rosterId, memberId: member.id })}
+        onPress={() => openSheet('MemberSheet', member.id)}
         style={styles.details}
       >
         <View style={styles.nameAndTags}>

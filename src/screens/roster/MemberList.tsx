@@ -31,7 +31,7 @@ export function MemberList({ rosterId, query, header, renderMember }: Props) {
       data={memberIds}
       keyExtractor={(memberId) => memberId}
       initialNumToRender={16}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.page}
       ListHeaderComponent={<View style={layout.listHeader}>{header}</View>}

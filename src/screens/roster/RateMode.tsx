@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,10 +31,10 @@ export function RateMode({ rosterId, topBar, query, onDone }: Props) {
   const editRoster = useRosterEditor(rosterId);
   const tags = useSelector((state) => selectRoster(state, rosterId).tags);
   const [editedField, setEditedField] = useState<(typeof EDITED_FIELDS)[number]>('skill');
-  const [selectedTagId, setSelectedTagId] = useState<string | null>(null);
-  const selectedTag = tags.find((tag) => tag.id === selectedTagId) ?? tags.at(0);
-  // Back leaves this mode, not the roster.
-  usePreventRemove(true, onDone);
+  // The first id that names a tag is the selection. A new tag's id does so only once that tag is saved.
+  const [preferredTagIds, setPreferredTagIds] = useState<(string | undefined)[]>([]);
+  const selectedTag =
+    preferredTagIds.map((id) => tags.find((tag) => tag.id === id)).find(Boolean) ?? tags.at(0);
 
   function renderMember(member: Member) {
     const saveChanges = (changes: MemberChanges) =>
@@ -70,10 +69,13 @@ export function RateMode({ rosterId, topBar, query, onDone }: Props) {
               role="radio"
               label={tag.label}
               isSelected={tag === selectedTag}
-              onPress={() => setSelectedTagId(tag.id)}
+              onPress={() => setPreferredTagIds([tag.id])}
             />
           ))}
-          <NewTagChip rosterId={rosterId} onOpen={setSelectedTagId} />
+          <NewTagChip
+            rosterId={rosterId}
+            onOpen={(newTagId) => setPreferredTagIds([newTagId, selectedTag?.id])}
+          />
         </View>
       )}
       <Text variant="caption" color="onSurfaceVariant">

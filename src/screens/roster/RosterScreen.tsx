@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,8 @@ export function RosterScreen({ navigation, route }: RouteProps<'Roster'>) {
   const { rosterId } = route.params;
   const { t } = useTranslation();
   const rosterName = useSelector((state) => selectRoster(state, rosterId).name);
-  const isEmpty = useSelector((state) => selectRoster(state, rosterId).members.length === 0);
+  const memberCount = useSelector((state) => selectRoster(state, rosterId).members.length);
+  const isEmpty = memberCount === 0;
   const [isRating, setIsRating] = useState(false);
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
@@ -28,6 +30,16 @@ export function RosterScreen({ navigation, route }: RouteProps<'Roster'>) {
     setIsSearching(false);
     setQuery('');
   }
+
+  // A filter would hide a member who has just been added, so the search ends when the count changes.
+  const [previousMemberCount, setPreviousMemberCount] = useState(memberCount);
+  if (memberCount !== previousMemberCount) {
+    setPreviousMemberCount(memberCount);
+    closeSearch();
+  }
+
+  // Back ends the search, then Rate mode, before it leaves the roster.
+  usePreventRemove(isSearching || isRating, isSearching ? closeSearch : () => setIsRating(false));
 
   const topBar = isSearching ? (
     <TopBar>

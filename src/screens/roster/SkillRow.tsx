@@ -16,9 +16,9 @@ export function SkillRow({ member, onChange }: { member: Member; onChange: (skil
   );
 }
 
-// The name takes the spare width. On a narrow screen the control wraps below it and fills its own line.
+// The name takes the spare width. When both do not fit, the control wraps below it and fills its own line.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, padding: 6 },
-  name: { flexGrow: 1000, flexBasis: 96, paddingLeft: SPACING.sm },
+  name: { flexGrow: 1000, minWidth: 96, maxWidth: '100%', paddingLeft: SPACING.sm },
   control: { flexGrow: 1, flexBasis: 222 },
 });

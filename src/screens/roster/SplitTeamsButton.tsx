@@ -4,13 +4,14 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { getPresentMembers } from '@/domain/roster/members';
 import { MIN_TEAM_COUNT } from '@/domain/teams/teamCount';
-import { useAppNavigation } from '@/navigation/routes';
 import { useSelector } from '@/store/hooks';
 import { selectRoster } from '@/store/selectors';
 
+import { useSheetNavigation } from './useSheetNavigation';
+
 export function SplitTeamsButton({ rosterId }: { rosterId: string }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openSheet = useSheetNavigation(rosterId);
   const hasTooFewPresent = useSelector(
     (state) => getPresentMembers(selectRoster(state, rosterId)).length < MIN_TEAM_COUNT,
   );
@@ -26,7 +27,7 @@ export function SplitTeamsButton({ rosterId }: { rosterId: string }) {
         icon="shuffle"
         label={t('roster.splitTeams')}
         isDisabled={hasTooFewPresent}
-        onPress={() => navigation.navigate('SplitSettingsSheet', { rosterId })}
+        onPress={() => openSheet('SplitSettingsSheet')}
       />
     </>
   );

@@ -34,7 +34,12 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>) {
             onChange={(showSkillOnResult) => updateSettings({ showSkillOnResult })}
           />
           <View style={[layout.tightStack, styles.controlRow]}>
-            <Text variant="rowTitle">{t('settings.defaultSplitMode')}</Text>
+            <View>
+              <Text variant="rowTitle">{t('settings.defaultSplitMode')}</Text>
+              <Text variant="caption" color="onSurfaceVariant">
+                {t('settings.defaultSplitModeCaption')}
+              </Text>
+            </View>
             <SplitModeControl
               splitMode={settings.defaultSplitMode}
               onChange={(defaultSplitMode) => updateSettings({ defaultSplitMode })}

@@ -56,6 +56,8 @@ export function SplitSettingsSheet({ navigation, route }: RouteProps<'SplitSetti
       }
     >
       <SheetBody>
+        {/* The sheet grows upwards, so a notice above the stepper does not move it under the finger. */}
+        {splitError && <SplitErrorNotice roster={roster} error={splitError} />}
         <SplitModeControl
           splitMode={roster.splitMode}
           onChange={(splitMode) => editRoster((current) => setSplitMode(current, splitMode))}
@@ -67,7 +69,6 @@ export function SplitSettingsSheet({ navigation, route }: RouteProps<'SplitSetti
           caption={formatList(sizeLabels)}
           onChange={(splitValue) => editRoster((current) => ({ ...current, splitValue }))}
         />
-        {splitError && <SplitErrorNotice roster={roster} error={splitError} />}
         <ProSection roster={roster} />
       </SheetBody>
     </Sheet>

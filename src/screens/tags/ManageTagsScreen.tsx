@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { TitleBar } from '@/components/TopBar';
-import { sortByLastUsed } from '@/domain/roster/rosters';
 import { countTaggedMembers } from '@/domain/roster/tags';
 import type { Roster } from '@/domain/roster/types';
 import type { RouteProps } from '@/navigation/routes';
@@ -48,7 +48,7 @@ export function ManageTagsScreen({ navigation }: RouteProps<'ManageTags'>) {
         <EmptyState title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />
       ) : (
         <FlatList
-          data={sortByLastUsed(rosters)}
+          data={sortBy(rosters, [(roster) => roster.name.toLowerCase()])}
           contentContainerStyle={layout.page}
           ListHeaderComponent={
             <View style={layout.listHeader}>

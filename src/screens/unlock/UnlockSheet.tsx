@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
@@ -11,7 +11,7 @@ import { Sheet, SheetBody } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useBusyAction } from '@/components/useBusyAction';
-import { useFormatters } from '@/i18n/useFormatters';
+import { useDateFormatters } from '@/i18n/useDateFormatters';
 import type { RouteProps } from '@/navigation/routes';
 import { useActions, useSelector } from '@/store/hooks';
 import type { AdOutcome, PurchaseOutcome } from '@/store/unlockActions';
@@ -26,7 +26,7 @@ const OUTCOME_SEVERITIES = {
 
 export function UnlockSheet({ navigation }: RouteProps<'UnlockSheet'>) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatDayAndTime } = useDateFormatters();
   const { watchAd, restorePurchase } = useActions();
   const isProActive = useSelector((state) => state.isProActive);
   const { purchasedPro, proUntil } = useSelector((state) => state.entitlement);
@@ -74,12 +74,12 @@ export function UnlockSheet({ navigation }: RouteProps<'UnlockSheet'>) {
     <Sheet title={isProActive ? t('pro.title') : t('pro.unlock')} footer={footer}>
       <SheetBody>
         <View>
-          <Text variant="headline">
-            {isProActive ? t('unlock.activeHeadline') : t('unlock.headline')}
+          <View accessible style={styles.headline}>
+            <Text variant="headline">{isProActive ? t('unlock.activeHeadline') : t('unlock.headline')}</Text>
             <Text variant="headline" color="primary">
               {isProActive ? t('unlock.activeHeadlineAccent') : t('unlock.headlineAccent')}
             </Text>
-          </Text>
+          </View>
           <Text color="onSurfaceVariant">{message}</Text>
         </View>
         <Panel>
@@ -91,3 +91,6 @@ export function UnlockSheet({ navigation }: RouteProps<'UnlockSheet'>) {
     </Sheet>
   );
 }
+
+// The headline breaks between its two phrases before it breaks inside one.
+const styles = StyleSheet.create({ headline: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 7 } });

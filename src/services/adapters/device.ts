@@ -8,7 +8,7 @@ import {
   selectionAsync,
 } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { Device, HapticEffect } from '@/services/types';
 
@@ -29,6 +29,7 @@ export const device: Device = {
       deactivateKeepAwake().catch(noop);
     };
   },
+  setAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   readClipboardText: () => getStringAsync(),
   setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme === 'system' ? 'auto' : colorScheme),
 };

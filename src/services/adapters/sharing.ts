@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import type { CapturableView, Sharing } from '@/services/types';
+import type { HostView, Sharing } from '@/services/types';
 
 import { deleteDirectory } from './directories';
 
@@ -22,7 +22,7 @@ async function writeOutputFile(
 }
 
 /** Returns base64. With `tmpfile`, the path's form differs by platform and the file is outside our directory. */
-export function capturePng(view: CapturableView): Promise<string> {
+export function capturePng(view: HostView): Promise<string> {
   // Without useRenderInContext, iOS returns a blank image for a large view and reports success.
   return captureRef(view, { format: 'png', result: 'base64', useRenderInContext: true });
 }
