@@ -250,7 +250,7 @@ export const en = {
       togetherUnmet: 'Some people set to stay together are on different teams.',
       apartUnmet: 'Some people set to stay apart are on the same team.',
       tagUneven: 'Not spread evenly: {{tags}}.',
-      redoLessEven: 'No other split was as even as the last one. This is the next best.',
+      redoLessEven: 'No other split as even as the last was found. This is the next best.',
       redoUnchanged: 'No other split fits your team sizes and rules, so the teams stay the same.',
     },
   },

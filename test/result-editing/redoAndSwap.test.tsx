@@ -62,7 +62,7 @@ describe('the Redo notice', () => {
     await pressButton('Redo');
 
     expect(getSortedTeams()).toEqual(NEXT_BEST_TEAMS);
-    expect(getAlertTexts()).toEqual(['No other split was as even as the last one. This is the next best.']);
+    expect(getAlertTexts()).toEqual(['No other split as even as the last was found. This is the next best.']);
   });
 
   test('says when no other split meets the rules', async () => {

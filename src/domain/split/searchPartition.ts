@@ -1,15 +1,16 @@
+import { type Candidate, getBetterCandidate } from './candidate';
 import { getIterationCounts, MAX_ITERATION_COUNT, MAX_STALLED_ITERATION_COUNT } from './iterationCounts';
 import { getLowerBound } from './lowerBound';
-import { getScore, type Block, type Partition } from './partition';
+import { getScore, type Partition } from './partition';
 import type { Random } from './random';
-import { getRequiredCounters, isValidRedo } from './redo';
-import { compareConstraints, compareFairness, compareScores, type Score } from './score';
+import { getRequiredCounters } from './redo';
+import { compareConstraints, compareFairness, type Score } from './score';
 import { createSearchState } from './searchState';
 import { selectSwap } from './selectSwap';
 import { applySwap, initializeRepeatCosts, restoreTeams } from './swap';
 import { adaptSkillWeight, groupIntoTiers, updateConstraintWeights, type WeightMode } from './weights';
 
-export type SearchResult = { blocksByTeam: Block[][]; score: Score; iteration: number };
+type SearchResult = Candidate & { iteration: number };
 
 /**
  * Tabu search with adaptive weights. Mutates `partition`, and returns the best partition visited.
@@ -34,15 +35,9 @@ export function searchPartition(
     return getScore(partition);
   }
 
-  /** A snapshot of the current partition, if it is allowed and its `score` beats `best`. */
   function getImprovement(score: Score, best?: SearchResult): SearchResult | undefined {
-    if (best && compareScores(score, best.score) >= 0) return undefined;
-    if (previous && !isValidRedo(partition, previous)) return undefined;
-    return {
-      blocksByTeam: partition.teams.map((team) => team.blocks.slice()),
-      score,
-      iteration: state.iteration,
-    };
+    const candidate = getBetterCandidate(partition, score, best, previous);
+    return candidate && { ...candidate, iteration: state.iteration };
   }
 
   /** Runs while `skillWeight` is still 0, so swaps are random as far as skill goes. */
