@@ -1,6 +1,8 @@
 // Renders the icon and splash PNGs that app.json names from assets/logo.svg.
 import { readFileSync } from 'node:fs';
 
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
+
 import { launchChromium } from './launchChromium';
 
 type ImageSpec = {
@@ -16,20 +18,20 @@ const ICON_SCALE = 2 / 3;
 // An Android launcher shows the central 72 dp of an adaptive icon's 108 dp layer.
 const ADAPTIVE_ICON_SCALE = ICON_SCALE * (72 / 108);
 
-const DARK_THEME_COLORS = { left: '#E9EEEC', right: '#63C6A4' };
-const LIGHT_THEME_COLORS = { left: '#192922', right: '#12634D' };
+const DARK_FILL_COLORS = { left: DARK_COLORS.onSurface, right: DARK_COLORS.primary };
+const LIGHT_FILL_COLORS = { left: LIGHT_COLORS.onSurface, right: LIGHT_COLORS.primary };
 
 const IMAGE_SPECS: ImageSpec[] = [
   {
     fileName: 'icon.png',
-    backgroundColor: '#151B1E',
-    fillColors: DARK_THEME_COLORS,
+    backgroundColor: DARK_COLORS.appBar,
+    fillColors: DARK_FILL_COLORS,
     logoScale: ICON_SCALE,
   },
   {
     fileName: 'ios-icon-dark.png',
     backgroundColor: 'transparent',
-    fillColors: DARK_THEME_COLORS,
+    fillColors: DARK_FILL_COLORS,
     logoScale: ICON_SCALE,
   },
   {
@@ -41,7 +43,7 @@ const IMAGE_SPECS: ImageSpec[] = [
   {
     fileName: 'android-icon-foreground.png',
     backgroundColor: 'transparent',
-    fillColors: DARK_THEME_COLORS,
+    fillColors: DARK_FILL_COLORS,
     logoScale: ADAPTIVE_ICON_SCALE,
   },
   {
@@ -53,13 +55,13 @@ const IMAGE_SPECS: ImageSpec[] = [
   {
     fileName: 'splash-light.png',
     backgroundColor: 'transparent',
-    fillColors: LIGHT_THEME_COLORS,
+    fillColors: LIGHT_FILL_COLORS,
     logoScale: 1,
   },
   {
     fileName: 'splash-dark.png',
     backgroundColor: 'transparent',
-    fillColors: DARK_THEME_COLORS,
+    fillColors: DARK_FILL_COLORS,
     logoScale: 1,
   },
 ];

@@ -17,7 +17,7 @@ const SEVERITY_STYLES = {
 
 export type Severity = keyof typeof SEVERITY_STYLES;
 
-export type CalloutAction = { label: string; onPress: () => void; isBusy?: boolean };
+type CalloutAction = { label: string; onPress: () => void; isBusy?: boolean };
 
 type Props = { severity: Severity; message: string; actions?: CalloutAction[] };
 

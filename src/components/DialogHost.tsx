@@ -1,9 +1,8 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from 'react';
-import { Keyboard, View } from 'react-native';
-
-import { layout } from '@/theme/metrics';
+import { Keyboard } from 'react-native';
 
 import { Dialog, type DialogContent } from './Dialog';
+import { ModalUnderlay } from './ModalUnderlay';
 
 type ShowDialog = (content: DialogContent) => void;
 
@@ -28,9 +27,7 @@ export function DialogHost({ children }: { children: ReactNode }) {
 
   return (
     <DialogContext value={showDialog}>
-      <View aria-hidden={content !== null} collapsable={false} style={layout.fill}>
-        {children}
-      </View>
+      <ModalUnderlay isCovered={content !== null}>{children}</ModalUnderlay>
       {content && <Dialog {...content} onClose={() => setContent(null)} />}
     </DialogContext>
   );

@@ -6,7 +6,7 @@ import { Sheet, SheetBody } from './Sheet';
 import { TextField } from './TextField';
 import { useNameInput } from './useNameInput';
 
-type Props = NameRules & {
+type Props = Pick<NameRules, 'maxLength' | 'otherNames'> & {
   title: string;
   label: string;
   initialName: string;

@@ -28,7 +28,7 @@ export type Sharing = {
   deleteFiles: () => Promise<void>;
 };
 
-export type PickedFile = { byteCount: number; readText: () => Promise<string> };
+type PickedFile = { byteCount: number; readText: () => Promise<string> };
 
 export type FilePicker = {
   /** Resolves to null when the user cancels. */

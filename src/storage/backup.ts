@@ -14,8 +14,7 @@ const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), schemaVersion:
 
 export type Backup = { exportedAt: string; rosters: Roster[] };
 
-export type BackupError =
-  'unreadable' | 'oversized' | 'empty' | 'truncated' | 'foreign' | 'newer' | 'invalid';
+type BackupError = 'unreadable' | 'oversized' | 'empty' | 'truncated' | 'foreign' | 'newer' | 'invalid';
 
 export type BackupResult = { backup: Backup; error?: never } | { backup?: never; error: BackupError };
 

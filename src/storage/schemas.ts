@@ -9,7 +9,7 @@ import {
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
 } from '@/domain/limits';
-import { countCodePoints } from '@/domain/names/normalizeName';
+import { exceedsLength } from '@/domain/names/length';
 import { removeDanglingReferences } from '@/domain/roster/references';
 import { GROUP_KINDS, type Roster, SKILL_LEVELS, SPLIT_MODES } from '@/domain/roster/types';
 import { LANGUAGE_PREFERENCES, type Settings, THEME_PREFERENCES } from '@/domain/settings';
@@ -22,7 +22,7 @@ const idSchema = z.string().min(1);
 const timestampSchema = z.iso.datetime();
 
 const createNameSchema = (maxLength: number) =>
-  z.string().refine((name) => name.trim() !== '' && countCodePoints(name) <= maxLength);
+  z.string().refine((name) => name.trim() !== '' && !exceedsLength(name, maxLength));
 
 const createRecordListSchema = <T extends { id: string }>(recordSchema: z.ZodType<T>) =>
   z.array(recordSchema).refine((records) => new Set(records.map(({ id }) => id)).size === records.length);

@@ -5,8 +5,6 @@ import type { SnapshotFile } from '@/services/types';
 
 import { type Backup, parseBackup, serializeBackup } from './backup';
 
-export type Snapshot = ReturnType<typeof createSnapshot>;
-
 /** The copy of all rosters that survives the loss of the database. Writes and deletes run in call order. */
 export function createSnapshot(file: SnapshotFile) {
   const mutex = new Mutex();

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/types';
 
-export type WriteQueue = {
+type WriteQueue = {
   /** Queues `text` for `key`, replacing any unwritten text. Null removes the key. */
   enqueueWrite: (key: string, text: string | null) => void;
   /** Attempts every unwritten change, failed ones included. Resolves to true when all succeed. */

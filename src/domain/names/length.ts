@@ -1,7 +1,6 @@
-import { MAX_NAME_LENGTH } from '@/domain/limits';
-
-import { countCodePoints } from './normalizeName';
-
-export function exceedsNameLength(text: string): boolean {
-  return text.length > MAX_NAME_LENGTH && countCodePoints(text) > MAX_NAME_LENGTH;
+/** True when `text` has more than `maxLength` code points. */
+export function exceedsLength(text: string, maxLength: number): boolean {
+  // A code point is one or two UTF-16 units, so code points are counted only between those bounds.
+  if (text.length <= maxLength) return false;
+  return text.length > 2 * maxLength || Array.from(text).length > maxLength;
 }

@@ -37,7 +37,3 @@ export function normalizeName(text: string): string {
 export function getNameKey(name: string): string {
   return normalizeName(name).normalize('NFKC').toLowerCase();
 }
-
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}

@@ -2,7 +2,7 @@ import { array, assert, constantFrom, property, shuffledSubarray } from 'fast-ch
 
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 
-import { countCodePoints, getNameKey, normalizeName } from './normalizeName';
+import { getNameKey, normalizeName } from './normalizeName';
 import { parseNameList } from './parseNameList';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 300 };
@@ -58,7 +58,7 @@ test.each([
 
 test('returns only normalized, non-empty names within the length limit', () => {
   const isStorable = (name) =>
-    name !== '' && name === normalizeName(name) && countCodePoints(name) <= MAX_NAME_LENGTH;
+    name !== '' && name === normalizeName(name) && Array.from(name).length <= MAX_NAME_LENGTH;
 
   assert(
     property(noisyTexts, (text) => {

@@ -1,6 +1,8 @@
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+
 import { normalizeChatText } from './chatText';
 import { cleanName } from './cleanName';
-import { exceedsNameLength } from './length';
+import { exceedsLength } from './length';
 import { isEmptySlot } from './markers';
 import { getNameKey } from './normalizeName';
 import { normalizeNumbering } from './numbering';
@@ -12,8 +14,6 @@ import { splitAtSeparators } from './separators';
 import { readLines } from './tables';
 import { markTitles } from './titles';
 import type { Attendance, ListLine, NameListEntry, SkipReason } from './types';
-
-export type { NameListEntry, SkipReason } from './types';
 
 type NameList = {
   /** Cleaned, in order, the first of each duplicate. */
@@ -28,7 +28,7 @@ function readEntry(text: string, lineAttendance: Attendance = 'coming'): NameLis
   const { name, attendance = lineAttendance } = parseReply(text);
   // A long excuse in brackets must not hide that the person is not coming.
   const measuredName = attendance === 'coming' ? name : removeTrailingNote(name);
-  if (exceedsNameLength(measuredName)) return { text, skipReason: 'tooLong' };
+  if (exceedsLength(measuredName, MAX_NAME_LENGTH)) return { text, skipReason: 'tooLong' };
   if (name === '' || isSentence(removeTrailingNote(name))) return { text, skipReason: 'noName' };
   return { text: name, skipReason: attendance === 'coming' ? null : attendance };
 }

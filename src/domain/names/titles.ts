@@ -1,7 +1,9 @@
 import { partition } from 'es-toolkit';
 
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+
 import { cleanName } from './cleanName';
-import { exceedsNameLength } from './length';
+import { exceedsLength } from './length';
 import { canStartList, isEmptySlot, isListItem, isNumbered, removeTrailingSymbols } from './markers';
 import { removeTrailingNote } from './removeTrailingNote';
 import { isSentence } from './sentences';
@@ -45,7 +47,7 @@ function describesEvent(line: string): boolean {
 }
 
 function resemblesTitle(text: string): boolean {
-  if (exceedsNameLength(text) || isSentence(text)) return true;
+  if (exceedsLength(text, MAX_NAME_LENGTH) || isSentence(text)) return true;
   return TITLE_DETAILS.some((detail) => detail.test(text.normalize('NFKC')));
 }
 

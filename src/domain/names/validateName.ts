@@ -1,6 +1,7 @@
-import { countCodePoints, getNameKey, normalizeName } from './normalizeName';
+import { exceedsLength } from './length';
+import { getNameKey, normalizeName } from './normalizeName';
 
-export type NameError = 'empty' | 'tooLong' | 'duplicate';
+type NameError = 'empty' | 'tooLong' | 'duplicate';
 
 export type NameRules = {
   maxLength: number;
@@ -16,7 +17,7 @@ export function validateName(
 ): NameError | null {
   const name = normalizeName(text);
   if (name === '') return isOptional ? null : 'empty';
-  if (countCodePoints(name) > maxLength) return 'tooLong';
+  if (exceedsLength(name, maxLength)) return 'tooLong';
   const nameKey = getNameKey(name);
   return otherNames.some((otherName) => getNameKey(otherName) === nameKey) ? 'duplicate' : null;
 }

@@ -1,8 +1,10 @@
 import { partition } from 'es-toolkit';
 
 import { MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '@/domain/limits';
-import { countCodePoints, getNameKey, normalizeName } from '@/domain/names/normalizeName';
-import { parseNameList, type SkipReason } from '@/domain/names/parseNameList';
+import { exceedsLength } from '@/domain/names/length';
+import { getNameKey, normalizeName } from '@/domain/names/normalizeName';
+import { parseNameList } from '@/domain/names/parseNameList';
+import type { SkipReason } from '@/domain/names/types';
 import type { Member } from '@/domain/roster/types';
 
 import { findMember, indexMembersByName } from './findMember';
@@ -21,10 +23,8 @@ export type PasteRow = {
 /** The user's changes to one row. A corrected name is taken literally, with any bracketed note. */
 export type PasteRowEdit = { isSelected: boolean; correctedName?: string };
 
-/** A code point is one or two UTF-16 units, so code points are counted only between those bounds. */
 export function isPasteTooLong(text: string): boolean {
-  if (text.length <= MAX_PASTE_LENGTH) return false;
-  return text.length > 2 * MAX_PASTE_LENGTH || countCodePoints(text) > MAX_PASTE_LENGTH;
+  return exceedsLength(text, MAX_PASTE_LENGTH);
 }
 
 /** Parses `text` into rows: new names first, then existing members, then skipped lines. */
@@ -76,7 +76,7 @@ export function applyPasteEdits(
 
   function validateRow(row: PasteRow): PasteRow {
     const storedName = row.member?.name ?? row.name;
-    if (countCodePoints(storedName) > MAX_NAME_LENGTH)
+    if (exceedsLength(storedName, MAX_NAME_LENGTH))
       return { ...row, skipReason: 'tooLong', isSelected: false };
     // An unselected "not coming" keeps its reason, also when the same name signed up earlier.
     if (!row.isSelected && row.skipReason !== null && !requiresCorrection(row)) return row;

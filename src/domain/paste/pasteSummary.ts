@@ -3,7 +3,7 @@ import type { RecordIdentity, Roster } from '@/domain/roster/types';
 
 import type { PasteRow } from './pasteRows';
 
-export type PasteSummary = {
+type PasteSummary = {
   newNames: string[];
   /** The existing members among the selected rows. */
   listedMemberIds: Set<string>;

@@ -1,4 +1,4 @@
-export type SplitMember = { id: string; skill: number; tagIds: string[] };
+type SplitMember = { id: string; skill: number; tagIds: string[] };
 
 /** The members and rules that a partition is scored against. Ids missing from `members` are ignored. */
 export type SplitCriteria = {

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Callout } from '@/components/Callout';
 import { ListRow } from '@/components/ListRow';
+import { ModalUnderlay } from '@/components/ModalUnderlay';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { TitleBar } from '@/components/TopBar';
+import { TitleBar } from '@/components/TitleBar';
 import { useBusyAction } from '@/components/useBusyAction';
 import { useServices } from '@/services/ServicesContext';
 import { type BackupResult, pickBackup } from '@/storage/backup';
@@ -28,7 +29,7 @@ export function BackupScreen() {
 
   return (
     <>
-      <View aria-hidden={pickResult?.backup !== undefined} collapsable={false} style={layout.fill}>
+      <ModalUnderlay isCovered={pickResult?.backup !== undefined}>
         <Screen header={<TitleBar title={t('backup.title')} />}>
           <ScrollView contentContainerStyle={[layout.page, layout.stack]}>
             <Text color="onSurfaceVariant">{t('backup.explanation')}</Text>
@@ -55,7 +56,7 @@ export function BackupScreen() {
             </Text>
           </ScrollView>
         </Screen>
-      </View>
+      </ModalUnderlay>
       {pickResult?.backup && <RestoreSheet backup={pickResult.backup} onClose={() => setPickResult(null)} />}
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ModalUnderlay } from '@/components/ModalUnderlay';
 import { NameSheet } from '@/components/NameSheet';
 import { PanelRow } from '@/components/Panel';
 import { Sheet, SHEET_SCROLL_PROPS } from '@/components/Sheet';
@@ -68,7 +69,7 @@ export function PasteSheet({ navigation, route }: RouteProps<'PasteSheet'>) {
 
   return (
     <>
-      <View aria-hidden={correctedRow !== null} collapsable={false} style={layout.fill}>
+      <ModalUnderlay isCovered={correctedRow !== null}>
         <Sheet
           title={t('paste.title')}
           hasUnsavedChanges={text.trim() !== ''}
@@ -99,7 +100,7 @@ export function PasteSheet({ navigation, route }: RouteProps<'PasteSheet'>) {
             )}
           />
         </Sheet>
-      </View>
+      </ModalUnderlay>
       {correctedRow && (
         <NameSheet
           title={t('paste.correctTitle')}

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { TitleBar } from '@/components/TopBar';
+import { TitleBar } from '@/components/TitleBar';
 import { useBusyAction } from '@/components/useBusyAction';
 import { isSplitConfirmed } from '@/domain/roster/history';
 import { getResultDisplayTeams } from '@/domain/teams/displayTeams';

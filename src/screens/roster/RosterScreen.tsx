@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
-import { TitleBar, TopBar } from '@/components/TopBar';
+import { TitleBar } from '@/components/TitleBar';
+import { TopBar } from '@/components/TopBar';
 import type { RouteProps } from '@/navigation/routes';
 import { useSelector } from '@/store/hooks';
 import { selectRoster } from '@/store/selectors';

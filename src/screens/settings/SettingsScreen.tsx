@@ -9,7 +9,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SplitModeControl } from '@/components/SplitModeControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { TitleBar } from '@/components/TopBar';
+import { TitleBar } from '@/components/TitleBar';
 import { THEME_PREFERENCES } from '@/domain/settings';
 import type { RouteProps } from '@/navigation/routes';
 import { useActions, useSelector } from '@/store/hooks';

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { TitleBar } from '@/components/TopBar';
+import { TitleBar } from '@/components/TitleBar';
 import { countTaggedMembers } from '@/domain/roster/tags';
 import type { Roster } from '@/domain/roster/types';
 import type { RouteProps } from '@/navigation/routes';
