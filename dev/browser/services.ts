@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { device } from '@/services/adapters/device';
@@ -6,8 +6,6 @@ import { capturePng } from '@/services/adapters/sharing';
 import type { Services } from '@/services/types';
 
 const SNAPSHOT_KEY = 'snapshot';
-
-const resolveImmediately = () => Promise.resolve();
 
 function downloadFile(fileName: string, url: string): void {
   Object.assign(document.createElement('a'), { download: fileName, href: url }).click();
@@ -21,14 +19,14 @@ export const browserServices: Partial<Services> = {
       downloadFile(fileName, `data:image/png;base64,${await capturePng(view)}`),
     shareJson: (fileName, json) =>
       Promise.resolve().then(() => downloadFile(fileName, URL.createObjectURL(new Blob([json])))),
-    deleteFiles: resolveImmediately,
+    deleteFiles: asyncNoop,
   },
   filePicker: {
     async pickFile() {
       const file = (await getDocumentAsync({ base64: false })).assets?.[0].file;
       return file ? { byteCount: file.size, readText: () => file.text() } : null;
     },
-    deleteFiles: resolveImmediately,
+    deleteFiles: asyncNoop,
   },
   // AsyncStorage uses localStorage here, so clearing that and reloading simulates a lost database.
   snapshotFile: {

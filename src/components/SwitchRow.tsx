@@ -7,12 +7,12 @@ import { useAppTheme } from '@/theme/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
-const THUMB_TRAVEL = 18;
+const THUMB_ON_OFFSET = 18;
 
 function SwitchIndicator({ isOn }: { isOn: boolean }) {
   const { colors } = useAppTheme();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) }],
+    transform: [{ translateX: withTiming(isOn ? THUMB_ON_OFFSET : 0, { duration: MOTION_DURATION_MS }) }],
   }));
   return (
     <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.outline }]}>

@@ -62,6 +62,7 @@ export function useTeamSharing() {
     isSharingText,
     shareImage,
     isSharingImage,
+    /** Identifies the split whose image is being shared. */
     imageTimestamp: imageProps?.timestamp,
     imageView,
   };

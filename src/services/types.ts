@@ -18,7 +18,7 @@ export type Billing = { restore: () => Promise<{ purchasedPro: boolean }> };
 
 export type HostView = ComponentRef<typeof View>;
 
-/** Each method opens the system share sheet. It resolves when the user cancels, and rejects on a failure. */
+/** Each `share` method opens the system share sheet. It also resolves on cancel, and rejects on a failure. */
 export type Sharing = {
   shareText: (text: string) => Promise<void>;
   /** Captures `view` as a PNG at the device's pixel ratio. */

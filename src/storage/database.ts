@@ -20,7 +20,7 @@ export type UnreadableData = {
   isKeyListUnreadable: boolean;
 };
 
-/** The values that one `load` call added. An unreadable or already loaded value is left out. */
+/** The values that one `loadValues` call added. An unreadable or already loaded value is left out. */
 export type LoadedValues = {
   rosters: Roster[];
   settings?: Settings;
@@ -34,10 +34,10 @@ type ReadResult<T> = { key: string; isReadable: boolean; byteCount: number; valu
 
 export type Database = ReturnType<typeof createDatabase>;
 
-/** Reads and writes the app's values. It never overwrites a value that it has failed to read. */
+/** Reads and writes the app's values. An unreadable value stays intact until a discard or a restore. */
 export function createDatabase(storage: KeyValueStorage, onFlush: (isSaved: boolean) => void) {
   const { enqueueWrite, flushWrites } = createWriteQueue(storage, onFlush);
-  // Keys whose current value is in memory. `load` skips them, since storage may lag behind.
+  // Keys whose current value is in memory. `loadValues` skips them, since storage may lag behind.
   const loadedKeys = new Set<string>();
   const unreadableKeys = new Set<string>();
   // Only rosters count towards the limit, so that a full export fits on a phone with any settings.
@@ -90,7 +90,7 @@ export function createDatabase(storage: KeyValueStorage, onFlush: (isSaved: bool
   }
 
   /** Reads each key separately, since one oversized row fails a whole `multiGet` on Android. */
-  async function load(): Promise<LoadedValues> {
+  async function loadValues(): Promise<LoadedValues> {
     const rosterKeys = await listUnloadedRosterKeys();
     const [rosterResults, settingsResult, entitlementResult] = await Promise.all([
       Promise.all((rosterKeys ?? []).map(readRoster)),
@@ -129,7 +129,7 @@ export function createDatabase(storage: KeyValueStorage, onFlush: (isSaved: bool
     return null;
   }
 
-  function saveIfLoaded(key: string, value: object): void {
+  function saveValueIfLoaded(key: string, value: object): void {
     if (loadedKeys.has(key)) enqueueWrite(key, serializeValue(value));
   }
 
@@ -153,11 +153,11 @@ export function createDatabase(storage: KeyValueStorage, onFlush: (isSaved: bool
   }
 
   return {
-    load,
+    loadValues,
     getUnreadableData,
     saveRosters,
-    saveSettings: (settings: Settings) => saveIfLoaded(SETTINGS_KEY, settings),
-    saveEntitlement: (entitlement: Entitlement) => saveIfLoaded(ENTITLEMENT_KEY, entitlement),
+    saveSettings: (settings: Settings) => saveValueIfLoaded(SETTINGS_KEY, settings),
+    saveEntitlement: (entitlement: Entitlement) => saveValueIfLoaded(ENTITLEMENT_KEY, entitlement),
     removeRoster: (rosterId: string) => removeKeys([getRosterKey(rosterId)]),
     removeUnreadableKeys: () => removeKeys(unreadableKeys),
     removeAllKeys,

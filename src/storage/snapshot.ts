@@ -6,10 +6,10 @@ import type { SnapshotFile } from '@/services/types';
 import { type Backup, parseBackup, serializeBackup } from './backup';
 
 /** The copy of all rosters that survives the loss of the database. Writes and deletes run in call order. */
-export function createSnapshot(file: SnapshotFile) {
+export function createSnapshotStorage(file: SnapshotFile) {
   const mutex = new Mutex();
 
-  async function runExclusively(operation: () => Promise<void>): Promise<void> {
+  async function runWithMutex(operation: () => Promise<void>): Promise<void> {
     await mutex.acquire();
     try {
       await operation();
@@ -29,7 +29,7 @@ export function createSnapshot(file: SnapshotFile) {
 
   return {
     readBackup,
-    writeRosters: (rosters: Roster[]) => runExclusively(() => file.writeText(serializeBackup(rosters))),
-    deleteFiles: () => runExclusively(file.deleteFiles),
+    writeRosters: (rosters: Roster[]) => runWithMutex(() => file.writeText(serializeBackup(rosters))),
+    deleteFiles: () => runWithMutex(file.deleteFiles),
   };
 }

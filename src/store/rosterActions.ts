@@ -16,9 +16,12 @@ export function createRosterActions({ getState, setState, database, services }: 
   /** Adds or replaces all of `rosters`, or none when that would exceed the returned limit. */
   function saveRosters(rosters: Roster[]): ExceededLimit | null {
     if (!getState().isLoaded) throw new Error('saveRosters requires loadData to have finished');
-    const exceededLimit = rosters.map(findExceededCountLimit).find(Boolean) ?? database.saveRosters(rosters);
-    if (!exceededLimit) setState({ rosters: rosters.reduce(upsertRecord<Roster>, getState().rosters) });
-    return exceededLimit;
+    const countLimit = rosters.map(findExceededCountLimit).find((limit) => limit !== null);
+    if (countLimit) return countLimit;
+    const sizeLimit = database.saveRosters(rosters);
+    if (sizeLimit) return sizeLimit;
+    setState({ rosters: rosters.reduce(upsertRecord<Roster>, getState().rosters) });
+    return null;
   }
 
   function editRoster(rosterId: string, applyEdit: (roster: Roster) => Roster): ExceededLimit | null {

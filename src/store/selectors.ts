@@ -4,7 +4,7 @@ import type { Revision } from '@/domain/teams/revisions';
 
 import type { AppState } from './state';
 
-/** Rosters are deleted only from routes that have no roster's route above or below them. */
+/** Throws for an unknown `rosterId`. A roster can be deleted only while none of its routes is mounted. */
 export function selectRoster(state: AppState, rosterId: string): Roster {
   const roster = state.rosters.find(({ id }) => id === rosterId);
   if (!roster) throw new Error(`rosterId must name a loaded roster, received ${rosterId}`);

@@ -3,7 +3,7 @@ import { attemptAsync } from 'es-toolkit';
 import { pickRecords } from '@/domain/roster/records';
 import { createRestorePlan } from '@/domain/roster/restorePlan';
 import type { Roster } from '@/domain/roster/types';
-import { createSnapshot } from '@/storage/snapshot';
+import { createSnapshotStorage } from '@/storage/snapshot';
 
 import type { RosterActions } from './rosterActions';
 import { selectHasUnreadableData, selectStoredRosterIds } from './selectors';
@@ -15,7 +15,7 @@ export function createSnapshotActions(
   { getState, setState, services }: StoreDependencies,
   { restoreRosters }: RosterActions,
 ) {
-  const snapshot = createSnapshot(services.snapshotFile);
+  const snapshotStorage = createSnapshotStorage(services.snapshotFile);
   // The rosters at start or at the last snapshot. Any change replaces the array in the state.
   let baselineRosters: Roster[] | null = null;
   let deleteCount = 0;
@@ -27,7 +27,7 @@ export function createSnapshotActions(
   /** Offers the snapshot's rosters, or those of them in `rosterIds`, unless it is deleted during the read. */
   async function loadSnapshotOffer(rosterIds?: string[]): Promise<void> {
     const initialDeleteCount = deleteCount;
-    const [readError, backup] = await attemptAsync(snapshot.readBackup);
+    const [readError, backup] = await attemptAsync(snapshotStorage.readBackup);
     if (deleteCount !== initialDeleteCount) return;
     const allRosters = backup?.rosters ?? [];
     const rosters = rosterIds ? pickRecords(allRosters, rosterIds) : allRosters;
@@ -43,7 +43,7 @@ export function createSnapshotActions(
     if (!state.isLoaded || state.rosters === baselineRosters) return;
     if (state.snapshotOffer || selectHasUnreadableData(state)) return;
     try {
-      await snapshot.writeRosters(state.rosters);
+      await snapshotStorage.writeRosters(state.rosters);
       baselineRosters = state.rosters;
     } catch {
       // The previous snapshot is intact, and the next call writes again.
@@ -64,7 +64,7 @@ export function createSnapshotActions(
     // Rosters that remain need a new snapshot, even without a change.
     if (getState().rosters.length > 0) baselineRosters = [];
     setState({ snapshotOffer: null, isSnapshotUnreadable: false });
-    await snapshot.deleteFiles();
+    await snapshotStorage.deleteFiles();
   }
 
   return { initializeSnapshotBaseline, loadSnapshotOffer, saveSnapshot, restoreSnapshot, deleteSnapshot };

@@ -19,7 +19,7 @@ export type AppState = {
   revisions: Revision[];
   hasFailedSave: boolean;
   unreadableData: UnreadableData;
-  /** The snapshot, while it is on offer because the database was empty at start. */
+  /** Set after a start with an empty database, or after a discard of unreadable rosters. */
   snapshotOffer: Backup | null;
   isSnapshotUnreadable: boolean;
 };

@@ -38,7 +38,7 @@ export function createStorageActions(
 
   /** Loads the stored values that are not in memory yet, and offers the snapshot if there is no roster. */
   async function loadData(): Promise<void> {
-    const loaded = await database.load();
+    const loaded = await database.loadValues();
     applyLoadedValues(loaded);
     initializeSnapshotBaseline();
     if (loaded.wasEmptyAtStart || getState().isSnapshotUnreadable) await loadSnapshotOffer();

@@ -25,14 +25,18 @@ type Props = { team: DisplayTeam; imageLayout: ImageLayout; styles: ImageStyles 
 export function ImageCard({ team, imageLayout, styles }: Props) {
   const { formatTeamName, formatTeamSize } = useFormatters();
   const { nameColumnWidth } = imageLayout;
-  const unit = getUnitSize(imageLayout);
+  const unitSize = getUnitSize(imageLayout);
   return (
     <View style={styles.card}>
-      <BackgroundRect fill={DARK_COLORS.surface} stroke={DARK_COLORS.outlineVariant} strokeWidth={2 * unit} />
+      <BackgroundRect
+        fill={DARK_COLORS.surface}
+        stroke={DARK_COLORS.outlineVariant}
+        strokeWidth={2 * unitSize}
+      />
       <View style={styles.cardHeader}>
         <BackgroundRect fill={TEAM_COLORS[team.colorIndex].hex} />
         <View>
-          <BibIcon size={22 * unit} />
+          <BibIcon size={22 * unitSize} />
         </View>
         <Text allowFontScaling={false} style={styles.teamName}>
           {formatTeamName(team)}
@@ -47,7 +51,7 @@ export function ImageCard({ team, imageLayout, styles }: Props) {
             key={memberIndex}
             style={[
               styles.nameCell,
-              { width: getNameColumnSpan(member, nameColumnWidth) * nameColumnWidth * unit },
+              { width: getNameColumnSpan(member, nameColumnWidth) * nameColumnWidth * unitSize },
             ]}
           >
             <Text allowFontScaling={false} style={styles.name}>

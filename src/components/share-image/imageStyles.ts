@@ -14,44 +14,44 @@ export type ImageStyles = ReturnType<typeof createImageStyles>;
 
 /** The image is dark in both themes. */
 export function createImageStyles(imageLayout: ImageLayout) {
-  const unit = getUnitSize(imageLayout);
+  const unitSize = getUnitSize(imageLayout);
   const { padding, gap, cardPadding, cardHeaderHeight, nameFontSize, namePadding } = IMAGE_METRICS;
   const createTextStyle = (variant: TextVariant, fontSize: number, color: string) => ({
     fontFamily: TEXT_STYLES[variant].fontFamily,
-    fontSize: fontSize * unit,
-    lineHeight: Math.round(fontSize * 1.36) * unit,
+    fontSize: fontSize * unitSize,
+    lineHeight: Math.round(fontSize * 1.36) * unitSize,
     color,
   });
 
   return StyleSheet.create({
     image: {
-      width: Math.ceil(imageLayout.width * unit),
-      padding: padding * unit,
-      gap: gap * unit,
+      width: Math.ceil(imageLayout.width * unitSize),
+      padding: padding * unitSize,
+      gap: gap * unitSize,
       backgroundColor: DARK_COLORS.surfaceVariant,
     },
     title: createTextStyle('title', 30, DARK_COLORS.onSurface),
     subtitle: createTextStyle('body', 16, DARK_COLORS.onSurfaceVariant),
-    cardRow: { flexDirection: 'row', gap: gap * unit },
-    card: { width: imageLayout.cardWidth * unit },
+    cardRow: { flexDirection: 'row', gap: gap * unitSize },
+    card: { width: imageLayout.cardWidth * unitSize },
     cardHeader: {
-      minHeight: cardHeaderHeight * unit,
+      minHeight: cardHeaderHeight * unitSize,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 10 * unit,
-      paddingHorizontal: (cardPadding + namePadding) * unit,
-      paddingVertical: 6 * unit,
+      gap: 10 * unitSize,
+      paddingHorizontal: (cardPadding + namePadding) * unitSize,
+      paddingVertical: 6 * unitSize,
     },
     teamName: { ...createTextStyle('teamTitle', 19, DARK_COLORS.onTeamColor), flex: 1, minWidth: 0 },
     teamSize: createTextStyle('label', 14, DARK_COLORS.onTeamColor),
-    names: { flexDirection: 'row', flexWrap: 'wrap', padding: cardPadding * unit },
+    names: { flexDirection: 'row', flexWrap: 'wrap', padding: cardPadding * unitSize },
     nameCell: {
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 8 * unit,
-      paddingHorizontal: namePadding * unit,
-      paddingVertical: 4 * unit,
+      gap: 8 * unitSize,
+      paddingHorizontal: namePadding * unitSize,
+      paddingVertical: 4 * unitSize,
     },
     name: {
       ...createTextStyle('resultName', nameFontSize, DARK_COLORS.onSurface),
@@ -59,7 +59,7 @@ export function createImageStyles(imageLayout: ImageLayout) {
       minWidth: 0,
     },
     skill: createTextStyle('label', 16, DARK_COLORS.primary),
-    brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 * unit },
+    brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 6 * unitSize },
     brandName: createTextStyle('label', 15, DARK_COLORS.onSurface),
     brandAccent: { color: DARK_COLORS.primary },
   });

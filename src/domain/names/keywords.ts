@@ -4,8 +4,8 @@ const MAX_KEYWORD_LENGTH = 40;
 
 /** Returns a predicate that tests whether a whole text matches one of `patterns`, ignoring case and width. */
 function createMatcher(...patterns: RegExp[]): (text: string) => boolean {
-  const keyword = new RegExp(`^(?:${patterns.map((pattern) => pattern.source).join('|')})$`, 'i');
-  return (text) => text.length <= MAX_KEYWORD_LENGTH && keyword.test(text.normalize('NFKC'));
+  const wholeTextPattern = new RegExp(`^(?:${patterns.map((pattern) => pattern.source).join('|')})$`, 'i');
+  return (text) => text.length <= MAX_KEYWORD_LENGTH && wholeTextPattern.test(text.normalize('NFKC'));
 }
 
 const isComingKeyword = createMatcher(

@@ -8,7 +8,7 @@ const BOLD_TEXT = /^\*+[^\s*][^*]*\*/;
 const CHECKBOX_OR_TIME = /^\[[ xX✓✔]?\]|^\d{1,2}:\d\d (?![AaPp][Mm]\b)/;
 
 // The lookaheads leave times, dates and counters ("19:00", "1-12", "3年") intact.
-const NUMBER_STYLES = [
+const NUMBER_PATTERNS = [
   /[(（[][0-9０-９]{1,4}[)）\]]/,
   /(?:[Nn][Oo]\.? ?)?[0-9０-９]{1,4} ?[.．)）\]:：、,，/番–—-](?![0-9０-９])/,
   /(?:[Nn][Oo]\.? ?)?[0-9０-９]{1,4}(?: |(?=[ぁ-ヶ一-鿿])(?![年組班]|[月時人名円](?![一-鿿])))/,
@@ -16,7 +16,7 @@ const NUMBER_STYLES = [
   /[①-⒛⓫-⓾❶-➓㉑-㉟㊱-㊿]/,
   /(?:\d\ufe0f?\u20e3){1,3}/,
 ];
-const LIST_NUMBER = new RegExp(`^(?:${NUMBER_STYLES.map((style) => style.source).join('|')})`);
+const LIST_NUMBER = new RegExp(`^(?:${NUMBER_PATTERNS.map((pattern) => pattern.source).join('|')})`);
 const NUMBER_ONE = /^\D*0*[1❶➀➊]\D*$|^\(?a/;
 
 export function removeLeadingSymbols(text: string): string {

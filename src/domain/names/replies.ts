@@ -7,7 +7,7 @@ const CROSS_MARK = /[❌❎✖✗✘🚫⛔👎🙅🤕🤒]|^[×✕]|[ .・][×
 const STRIKETHROUGH = /(?:^|[^@~])~{1,2}[^\s~][^~]*~/;
 
 // An English keyword needs punctuation before it: "Jae In" and "Min-sub" are names.
-const REPLY_STYLES = [
+const REPLY_PATTERNS = [
   /[(（[【]([^()（）[\]【】]*)[)）\]】]$/,
   /(?: [-–—]|[:：→…])([^-–—:：→…]*)$/,
   / ([ぁ-ヶ一-鿿]+)$/,
@@ -16,8 +16,8 @@ const REPLY_STYLES = [
 /** Reads one person's entry, such as "2. Jonas ❌" or "佐藤（欠席）". `name` is '' when it has none. */
 export function parseReply(text: string): { name: string; attendance?: Attendance } {
   const name = cleanName(text);
-  for (const style of REPLY_STYLES) {
-    const reply = style.exec(name);
+  for (const pattern of REPLY_PATTERNS) {
+    const reply = pattern.exec(name);
     const attendance = reply && getAttendance(reply[1].trim());
     if (attendance) return { name: cleanName(name.slice(0, reply.index)), attendance };
   }

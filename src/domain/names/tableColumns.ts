@@ -12,7 +12,8 @@ const KANJI = /[一-鿿]/;
 const KANA_ONLY = /^[ぁ-ゖァ-ーｦ-ﾟ ]+$/;
 const MIN_NAME_PART_FILL_RATIO = 0.75;
 
-function holdsForMost(cells: string[], predicate: (cell: string) => boolean): boolean {
+/** Exactly half counts as most. */
+function isTrueForMostCells(cells: string[], predicate: (cell: string) => boolean): boolean {
   return cells.length > 0 && cells.filter(predicate).length >= cells.length / 2;
 }
 
@@ -22,7 +23,7 @@ export function canBeName(cell: string): boolean {
 }
 
 export function isNameColumn(cells: string[]): boolean {
-  return holdsForMost(compact(cells), canBeName);
+  return isTrueForMostCells(compact(cells), canBeName);
 }
 
 export function getColumns(rows: string[][]): Column[] {
@@ -37,7 +38,7 @@ export function getColumns(rows: string[][]): Column[] {
 }
 
 function hasFullNames({ cells }: Column): boolean {
-  return holdsForMost(cells, (cell) => cleanName(cell).includes(' '));
+  return isTrueForMostCells(cells, (cell) => cleanName(cell).includes(' '));
 }
 
 /** Leaves out columns of repeated values, such as a class, and the kana readings of kanji names. */
@@ -51,7 +52,7 @@ function findNameColumns(columns: Column[]): Column[] {
 
 function findAttendanceIndex(columns: Column[]): number {
   const replyColumns = columns.filter(({ cells }) =>
-    holdsForMost(cells, (cell) => getAttendance(cell) !== undefined),
+    isTrueForMostCells(cells, (cell) => getAttendance(cell) !== undefined),
   );
   return replyColumns.length === 1 ? replyColumns[0].index : -1;
 }
@@ -78,11 +79,11 @@ export function inferRowReader(rows: string[][]): RowReader {
 
   // A column unlike the first probably holds notes. Its cells are reported, since they may be names.
   const expectsFullNames = hasFullNames(nameColumns[0]);
-  const gridColumns = new Map<number, Partial<ListLine>>();
+  const overridesByColumnIndex = new Map<number, Partial<ListLine>>();
   for (const column of nameColumns) {
-    gridColumns.set(column.index, {
+    overridesByColumnIndex.set(column.index, {
       skipReason: hasFullNames(column) === expectsFullNames ? null : 'noName',
     });
   }
-  return createGridReader(gridColumns);
+  return createGridReader(overridesByColumnIndex);
 }

@@ -23,10 +23,9 @@ function cleanHeader(cell: string): string {
 
 function findNameIndexes(headers: string[]): number[] {
   // Alone, "First" or "Last" is more likely a value than a header.
-  const shortIndexes = [/^first$/i, /^last$/i].map((word) =>
-    headers.findIndex((header) => word.test(header)),
-  );
-  if (!shortIndexes.includes(-1)) return shortIndexes;
+  const firstNameIndex = headers.findIndex((header) => /^first$/i.test(header));
+  const lastNameIndex = headers.findIndex((header) => /^last$/i.test(header));
+  if (firstNameIndex !== -1 && lastNameIndex !== -1) return [firstNameIndex, lastNameIndex];
 
   const familyIndex = headers.findIndex(isFamilyNameHeader);
   const givenIndex = headers.findIndex(isGivenNameHeader);

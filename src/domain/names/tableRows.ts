@@ -22,10 +22,12 @@ export function createPersonReader(nameIndexes: number[], attendanceIndex: numbe
   ];
 }
 
-/** Reads one person a cell. `columns` maps the index of each column to read to what holds for its cells. */
-export function createGridReader(columns: Map<number, Partial<ListLine>>): RowReader {
+/** Reads one person a cell. Only columns in `overridesByColumnIndex` are read. */
+export function createGridReader(overridesByColumnIndex: Map<number, Partial<ListLine>>): RowReader {
   return (row) =>
     row.flatMap((text, index) =>
-      columns.has(index) ? { text, skipReason: null, isTableCell: true, ...columns.get(index) } : [],
+      overridesByColumnIndex.has(index)
+        ? { text, skipReason: null, isTableCell: true, ...overridesByColumnIndex.get(index) }
+        : [],
     );
 }

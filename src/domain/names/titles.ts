@@ -33,7 +33,7 @@ const NUMBERED_ITEM_OR_LABEL = /^\d{1,4}[.)](?!\d)|[:：]$/;
 // How far the items of a list must outnumber unmarked lines before those stop counting as names.
 const MIN_ITEMS_PER_POSSIBLE_NAME = 3;
 
-/** Tests for a line that cannot be a name, wherever it stands. */
+/** Tests for a line that cannot be a name, at any position in the list. */
 function describesEvent(line: string): boolean {
   if (NUMBERED_ITEM_OR_LABEL.test(line)) return false;
   if (EVENT_LINE.test(line)) return true;

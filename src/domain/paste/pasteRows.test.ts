@@ -37,7 +37,6 @@ test('a member under a "Not coming" heading is not selected', () => {
   expect(rows.at(-1)).toMatchObject({ member: sato, isSelected: false });
 });
 
-// parseNameList reports this line as tooLong, which hides that it is notComing.
 test('a member with a long note under a "Not coming" heading is not selected', () => {
   const rows = previewPaste(`Ito\nKato\nNot coming:\nSato ${LONG_NOTE}`);
 

@@ -4,7 +4,7 @@ import { createPartition, getMemberBlocks, getTeamMemberIds } from './partition'
 import { indexTeamsByMemberId } from './teamLists';
 import type { AttendanceAdjustment, MemberMove, SplitCriteria } from './types';
 
-function toMemberMove({ block, target }: Move): MemberMove {
+function getMemberMove({ block, target }: Move): MemberMove {
   return { memberId: block.memberIds[0], teamIndex: target.index };
 }
 
@@ -25,7 +25,7 @@ export function adjustAttendance(criteria: SplitCriteria, teams: string[][]): At
   for (const move of moves) applyMove(partition, move);
   return {
     ...evaluateTeams(criteria, getTeamMemberIds(partition)),
-    arrivals: moves.slice(0, arrivals.length).map(toMemberMove),
-    transfers: moves.slice(arrivals.length).map(toMemberMove),
+    arrivals: moves.slice(0, arrivals.length).map(getMemberMove),
+    transfers: moves.slice(arrivals.length).map(getMemberMove),
   };
 }

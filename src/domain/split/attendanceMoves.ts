@@ -38,12 +38,12 @@ function countRequiredTransfers(partition: Partition): number {
 }
 
 /** Up to `maxCount` of `items`, and at least one, evenly spaced from the first. */
-function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
+function sampleItemsEvenly<Item>(items: Item[], maxCount: number): Item[] {
   return range(0, items.length, Math.ceil(items.length / maxCount)).map((index) => items[index]);
 }
 
 /**
- * About `maxCount` options at most for `arrival`, or for a transfer when it is undefined.
+ * Up to about `maxCount` moves for `arrival`, or for a transfer when it is undefined.
  * None raises the number of transfers that remain.
  */
 function listMoves(partition: Partition, arrival: Block | undefined, maxCount: number): Move[] {
@@ -57,9 +57,9 @@ function listMoves(partition: Partition, arrival: Block | undefined, maxCount: n
   const sources = partition.teams.filter(
     (team) => team.size > (largeTeamSurplus > 0 ? minSize : minSize + 1),
   );
-  const sampledSources = sampleEvenly(sources, maxCount);
+  const sampledSources = sampleItemsEvenly(sources, maxCount);
   const removals = sampledSources.flatMap((source) =>
-    sampleEvenly(source.blocks, maxCount / sampledSources.length).map((block) => ({ block, source })),
+    sampleItemsEvenly(source.blocks, maxCount / sampledSources.length).map((block) => ({ block, source })),
   );
   return targets
     .slice(0, Math.ceil(maxCount / removals.length))

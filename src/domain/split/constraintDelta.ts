@@ -28,14 +28,20 @@ export function moveCounts({ memberships }: BlockState, fromIndex: number, toInd
   }
 }
 
-/** The change in weighted constraint cost if `from.blocks[first]` to `from.blocks[last]` moved to `to`. */
-export function getRunDelta(state: SearchState, from: Team, to: Team, first: number, last: number): number {
-  const blockState = state.stateByBlockIndex[from.blocks[first].index];
-  const firstDelta = getMoveDelta(blockState, from.index, to.index);
-  if (first === last) return firstDelta;
+/** The change in weighted constraint cost if the blocks from `firstIndex` to `lastIndex` moved to `toTeam`. */
+export function getRunDelta(
+  state: SearchState,
+  fromTeam: Team,
+  toTeam: Team,
+  firstIndex: number,
+  lastIndex: number,
+): number {
+  const blockState = state.stateByBlockIndex[fromTeam.blocks[firstIndex].index];
+  const firstDelta = getMoveDelta(blockState, fromTeam.index, toTeam.index);
+  if (firstIndex === lastIndex) return firstDelta;
 
-  moveCounts(blockState, from.index, to.index);
-  const restDelta = getRunDelta(state, from, to, first + 1, last);
-  moveCounts(blockState, to.index, from.index);
+  moveCounts(blockState, fromTeam.index, toTeam.index);
+  const restDelta = getRunDelta(state, fromTeam, toTeam, firstIndex + 1, lastIndex);
+  moveCounts(blockState, toTeam.index, fromTeam.index);
   return firstDelta + restDelta;
 }

@@ -44,18 +44,18 @@ function findBestSwapWithTeam(
 
   moveCounts(moved, source.index, target.index);
   const stride = Math.ceil(block.memberIds.length / MAX_RUN_OVERLAP);
-  for (let first = 0; first < blocks.length; first += stride) {
+  for (let firstIndex = 0; firstIndex < blocks.length; firstIndex += stride) {
     let size = 0;
     let skillShift = -block.skillTotal;
     let repeatDelta = ownRepeatDelta;
     let maxSaving = moved.maxSaving;
-    for (let last = first; size < maxSize && last < blocks.length; last++) {
-      const { index, memberIds, skillTotal } = blocks[last];
+    for (let lastIndex = firstIndex; size < maxSize && lastIndex < blocks.length; lastIndex++) {
+      const { index, memberIds, skillTotal } = blocks[lastIndex];
       const returned = stateByBlockIndex[index];
       size += memberIds.length;
       if (size > maxSize || returned.tabuUntil >= iteration) break;
       skillShift += skillTotal;
-      // Counts pairs inside the run as separated. The error only steers; the score stays exact.
+      // Counts pairs inside the run as separated. The error affects the ranking of swaps, not the score.
       repeatDelta += sourceRepeatCosts[index] - targetRepeatCosts[index];
       maxSaving += returned.maxSaving;
       if (size < minSize) continue;
@@ -65,10 +65,10 @@ function findBestSwapWithTeam(
       // Exchanging two whole teams changes nothing.
       if (size === target.size && source.blocks.length === 1) continue;
 
-      const constraintDelta = ownConstraintDelta + getRunDelta(state, target, source, first, last);
+      const constraintDelta = ownConstraintDelta + getRunDelta(state, target, source, firstIndex, lastIndex);
       const costDelta = skillAndRepeatDelta + constraintDelta;
       if (costDelta < bestCostDelta) {
-        best = { block, target, returnedBlocks: blocks.slice(first, last + 1), costDelta };
+        best = { block, target, returnedBlocks: blocks.slice(firstIndex, lastIndex + 1), costDelta };
         bestCostDelta = costDelta;
       }
     }
@@ -88,7 +88,7 @@ export function findBestSwap(state: SearchState, moved: BlockState, maxCostDelta
   const sufficientTeamCount = (teams.length * SUFFICIENT_CANDIDATE_COUNT) / state.blockStates.length;
   let best: Swap | undefined;
   // The first of equal candidates wins, so the scan starts at a random team.
-  const startIndex = state.random(teams.length);
+  const startIndex = state.random.drawInteger(teams.length);
   for (let offset = 0; offset < teams.length; offset++) {
     if (offset > sufficientTeamCount && best && best.costDelta <= 0) break;
     const target = teams[(startIndex + offset) % teams.length];

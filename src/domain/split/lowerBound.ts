@@ -9,26 +9,30 @@ import { getEvenSizes } from './teamLists';
  * Apart and tag costs are convex, so the most even counts cost least: each block above the mean
  * has a team to itself, and the other members spread evenly over the other teams.
  */
-function getMinSpreadCost(costByCount: number[], blockCounts: number[], teamCount: number): number {
-  let memberCount = sum(blockCounts);
+function getMinSpreadCost(costByCount: number[], countByBlock: number[], teamCount: number): number {
+  let memberCount = sum(countByBlock);
   let openTeamCount = teamCount;
   let cost = 0;
-  for (const blockCount of blockCounts.sort((left, right) => right - left)) {
-    if (blockCount <= memberCount / openTeamCount) break;
-    cost += costByCount[blockCount];
-    memberCount -= blockCount;
+  for (const countInBlock of countByBlock.sort((left, right) => right - left)) {
+    if (countInBlock <= memberCount / openTeamCount) break;
+    cost += costByCount[countInBlock];
+    memberCount -= countInBlock;
     openTeamCount--;
   }
   return cost + sumBy(getEvenSizes(memberCount, openTeamCount), (count) => costByCount[count]);
 }
 
-/** The cost at which `rule` cannot score better. `blockCounts` has its member count in each block. */
-export function getMinCost({ teams, blockByMemberId }: Partition, rule: Rule, blockCounts: number[]): number {
+/** The cost at which `rule` cannot score better. `countByBlock` has its member count in each block. */
+export function getMinCost(
+  { teams, blockByMemberId }: Partition,
+  rule: Rule,
+  countByBlock: number[],
+): number {
   if (rule.kind === 'together') {
     // A group larger than a team scores 1 whatever its cost.
     return rule.memberIds.length > Math.ceil(blockByMemberId.size / teams.length) ? Infinity : 0;
   }
-  return getMinSpreadCost(rule.costByCount, blockCounts, teams.length);
+  return getMinSpreadCost(rule.costByCount, countByBlock, teams.length);
 }
 
 /** `sums[count]` is the sum of the first `count` values. */
@@ -40,7 +44,7 @@ function getPrefixSums(values: number[]): number[] {
 
 /**
  * Some team totals at least the mean, and at least any block plus the lowest skills that fill its team.
- * Some other team then totals at most the mean of the rest. The same holds mirrored.
+ * Some other team then totals at most the mean of the rest. The bounds on the lowest total are symmetric.
  */
 function getMinSkillGap({ teams, blockByMemberId }: Partition): number {
   if (teams.length === 1) return 0;

@@ -10,19 +10,19 @@ type GroupsByTeam = string[][][];
 
 /** Puts each group into the emptiest team, which gives the search its best start but can fail. */
 function spreadGroups(groups: string[][], capacities: number[]): GroupsByTeam | undefined {
-  const freeSlots = [...capacities];
+  const freeSlotCounts = [...capacities];
   const groupsByTeam: GroupsByTeam = capacities.map(() => []);
   for (const group of groups) {
-    const teamIndex = freeSlots.indexOf(Math.max(...freeSlots));
-    if (freeSlots[teamIndex] < group.length) return undefined;
-    freeSlots[teamIndex] -= group.length;
+    const teamIndex = freeSlotCounts.indexOf(Math.max(...freeSlotCounts));
+    if (freeSlotCounts[teamIndex] < group.length) return undefined;
+    freeSlotCounts[teamIndex] -= group.length;
     groupsByTeam[teamIndex].push(group);
   }
   return groupsByTeam;
 }
 
-/** Fills one team after another by backtracking. `groups` and `capacities` must descend by size. */
-function packExactly(
+/** Fills one team after another. `groups` and `capacities` must descend by size. */
+function packGroupsByBacktracking(
   groups: string[][],
   capacities: number[],
   maxStepCount: number,
@@ -32,36 +32,41 @@ function packExactly(
   const failedStates = new Set<string>();
   let stepCount = 0;
 
-  /** `spareSlots` is how many slots may still be left to ungrouped members. */
-  function startTeam(teamIndex: number, spareSlots: number): boolean {
+  /** `spareSlotCount` is how many slots may still be left to ungrouped members. */
+  function startTeam(teamIndex: number, spareSlotCount: number): boolean {
     if (pendingGroups.length === 0) return true;
     if (pendingGroups[0].length > capacities[teamIndex]) return false;
     const state = `${teamIndex}:${pendingGroups.map((group) => group.length).join()}`;
     if (failedStates.has(state)) return false;
-    if (fillTeam(teamIndex, capacities[teamIndex], 0, spareSlots)) return true;
+    if (fillTeam(teamIndex, capacities[teamIndex], 0, spareSlotCount)) return true;
     failedStates.add(state);
     return false;
   }
 
-  function fillTeam(teamIndex: number, freeSlots: number, firstIndex: number, spareSlots: number): boolean {
+  function fillTeam(
+    teamIndex: number,
+    freeSlotCount: number,
+    firstIndex: number,
+    spareSlotCount: number,
+  ): boolean {
     if (++stepCount > maxStepCount) return false;
     // Groups of one size are interchangeable, so each size is tried once.
-    let maxSize = freeSlots;
+    let maxSize = freeSlotCount;
     for (let index = firstIndex; index < pendingGroups.length && maxSize > 1; index++) {
       const group = pendingGroups[index];
       if (group.length > maxSize) continue;
       pendingGroups.splice(index, 1);
-      if (fillTeam(teamIndex, freeSlots - group.length, index, spareSlots)) {
+      if (fillTeam(teamIndex, freeSlotCount - group.length, index, spareSlotCount)) {
         groupsByTeam[teamIndex].push(group);
         return true;
       }
       pendingGroups.splice(index, 0, group);
-      // While all remaining teams are empty and equal, the largest group may as well go in this one.
-      if (freeSlots === capacities[teamIndex] && freeSlots === capacities[capacities.length - 1])
+      // While all remaining teams are empty and equal, they are symmetric: only the largest group is tried.
+      if (freeSlotCount === capacities[teamIndex] && freeSlotCount === capacities[capacities.length - 1])
         return false;
       maxSize = group.length - 1;
     }
-    return freeSlots <= spareSlots && startTeam(teamIndex + 1, spareSlots - freeSlots);
+    return freeSlotCount <= spareSlotCount && startTeam(teamIndex + 1, spareSlotCount - freeSlotCount);
   }
 
   return startTeam(0, sum(capacities) - sumBy(groups, (group) => group.length)) ? groupsByTeam : undefined;
@@ -73,7 +78,9 @@ function packAllGroups(
   maxStepCount: number,
 ): GroupsByTeam | undefined {
   const mergedGroups = mergeGroups(groups).sort((left, right) => right.length - left.length);
-  return spreadGroups(mergedGroups, capacities) ?? packExactly(mergedGroups, capacities, maxStepCount);
+  return (
+    spreadGroups(mergedGroups, capacities) ?? packGroupsByBacktracking(mergedGroups, capacities, maxStepCount)
+  );
 }
 
 /**

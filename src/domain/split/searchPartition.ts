@@ -40,13 +40,13 @@ export function searchPartition(
     return candidate && { ...candidate, iteration: state.iteration };
   }
 
-  /** Runs while `skillWeight` is still 0, so swaps are random as far as skill goes. */
+  /** Runs while `skillWeight` is still 0, so its swaps ignore skill. */
   function runRandomWalk(): void {
     while (state.iteration < iterationCounts.randomWalk) runIteration('adaptive');
   }
 
   /** Seeks the lower bound on the constraints and the skill gap. */
-  function findFairest(): SearchResult | undefined {
+  function findFairestResult(): SearchResult | undefined {
     let score = getScore(partition);
     let best = getImprovement(score);
     while (
@@ -60,7 +60,7 @@ export function searchPartition(
     return best;
   }
 
-  /** Accepts what `findFairest` could not improve, and works on the priorities below it. */
+  /** Accepts what `findFairestResult` could not improve, and works on the priorities below it. */
   function refineResult(fairest: SearchResult): SearchResult {
     // Adaptive weights trade conflicting constraints back and forth, which leaves skill neglected.
     const hasConflict = compareConstraints(fairest.score, lowerBound) > 0;
@@ -81,6 +81,6 @@ export function searchPartition(
   }
 
   runRandomWalk();
-  const fairest = findFairest();
+  const fairest = findFairestResult();
   return fairest && refineResult(fairest);
 }

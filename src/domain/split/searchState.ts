@@ -2,7 +2,7 @@ import { getMinCost } from './lowerBound';
 import type { Block, Partition, RuleCounter, Team } from './partition';
 import { shuffleItems, type Random } from './random';
 
-/** A together, apart or tag rule as the search sees it. */
+/** The search state of a together, apart or tag rule. */
 export type Constraint = {
   counter: RuleCounter;
   /** The block of each member of the rule. */
@@ -71,8 +71,8 @@ export function createSearchState(partition: Partition, random: Random): SearchS
       maxSaving: 0,
     })),
   );
-  const memberCount = partition.blockByMemberId.size;
-  const stateByBlockIndex = new Array<BlockState>(memberCount);
+  const totalMemberCount = partition.blockByMemberId.size;
+  const stateByBlockIndex = new Array<BlockState>(totalMemberCount);
   for (const blockState of blockStates) stateByBlockIndex[blockState.block.index] = blockState;
 
   const constraints: Constraint[] = [];
@@ -99,7 +99,7 @@ export function createSearchState(partition: Partition, random: Random): SearchS
     blockStates: shuffleItems(blockStates, random),
     stateByBlockIndex,
     constraints,
-    repeatCosts: partition.teams.map(() => new Int32Array(memberCount)),
+    repeatCosts: partition.teams.map(() => new Int32Array(totalMemberCount)),
     skillWeight: 0,
   };
 }

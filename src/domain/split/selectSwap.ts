@@ -52,9 +52,9 @@ export function selectSwap(state: SearchState): Swap | undefined {
   const maxTournamentSize = 2 * Math.floor(blockStates.length / sampleSize) - 1;
 
   let best: Swap | undefined;
-  let startIndex = random(blockStates.length);
+  let startIndex = random.drawInteger(blockStates.length);
   for (let sampleIndex = 0; sampleIndex < sampleSize; sampleIndex++) {
-    const tournamentSize = 1 + random(maxTournamentSize);
+    const tournamentSize = 1 + random.drawInteger(maxTournamentSize);
     const moved = selectCostliestBlock(state, startIndex, tournamentSize, meanSkillTotal);
     startIndex += tournamentSize;
     if (!moved) continue;

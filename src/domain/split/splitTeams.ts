@@ -5,7 +5,7 @@ import { createEmptyPartition, createPartition, getMemberIds, getScore, type Par
 import { createRandom, type Random, shuffleItems } from './random';
 import { createPreviousPartition } from './redo';
 import { compareFairness } from './score';
-import { MAX_EXHAUSTIVE_MEMBER_COUNT, searchExhaustively } from './searchExhaustively';
+import { MAX_EXHAUSTIVE_MEMBER_COUNT, searchAllPartitions } from './searchAllPartitions';
 import { searchPartition } from './searchPartition';
 import type { SplitRequest, SplitResult } from './types';
 
@@ -29,7 +29,7 @@ function findBestCandidate(
   // These are the outcomes in which the search can miss a better partition, so a small roster verifies them.
   const isUncertain = !best || best.score.together > 0 || isLessFair(best, previous);
   if (!isUncertain || members.length > MAX_EXHAUSTIVE_MEMBER_COUNT) return best;
-  return searchExhaustively(createEmptyPartition(request, teamCount), random, previous, best);
+  return searchAllPartitions(createEmptyPartition(request, teamCount), random, previous, best);
 }
 
 /** Splits `request.members` into teams whose sizes differ by at most 1. See docs/splitting.md. */

@@ -41,7 +41,7 @@ export function applySwap(state: SearchState, { block, target, returnedBlocks }:
   moveBlock(state, block, target);
   returnedBlocks.forEach((returnedBlock) => moveBlock(state, returnedBlock, source));
   // 1 iteration stops the swap being undone at once, and sometimes taking 2 breaks cycles.
-  const tabuUntil = state.iteration + 1 + state.random(2);
+  const tabuUntil = state.iteration + 1 + state.random.drawInteger(2);
   [block, ...returnedBlocks].forEach(({ index }) => (state.stateByBlockIndex[index].tabuUntil = tabuUntil));
   // Candidates return adjacent blocks only, so a new order offers new combinations.
   source.blocks = shuffleItems(source.blocks, state.random);

@@ -25,7 +25,7 @@ export type SplitWarning =
   /** `memberIds` are the members of an apart group who share a team with another of that group. */
   | { kind: 'apartUnmet'; memberIds: string[] }
   | { kind: 'tagUneven'; tagId: string }
-  /** Redo found no other partition with as small a skill gap, and returned the next best. */
+  /** Redo found no other partition as good on the constraints and skill gap, and returned the next best. */
   | { kind: 'redoLessEven' }
   /** Redo found no other partition that meets the rules, and returned `previousTeams`. */
   | { kind: 'redoUnchanged' };

@@ -32,7 +32,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
     setPlan(plan.map((item) => (item === changedItem ? { ...item, choice } : item)));
   }
 
-  function restoreAndClose() {
+  function restorePlanAndClose() {
     if (!checkLimit(restoreRosters(plan))) return;
     showToast('success', t('backup.restored', { rosters: restoredLabel }));
     onClose();
@@ -49,7 +49,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
             restoredCount > 0 ? t('backup.restore', { rosters: restoredLabel }) : t('backup.nothingToRestore')
           }
           isDisabled={restoredCount === 0}
-          onPress={restoreAndClose}
+          onPress={restorePlanAndClose}
         />
       }
     >

@@ -43,7 +43,7 @@ export function GroupSheet({ navigation, route }: RouteProps<'GroupSheet'>) {
     else setMemberIds(newMemberIds);
   }
 
-  function saveAndClose() {
+  function saveGroupAndClose() {
     if (editRoster((current) => saveGroup(current, group))) navigation.goBack();
   }
 
@@ -76,7 +76,7 @@ export function GroupSheet({ navigation, route }: RouteProps<'GroupSheet'>) {
           )}
           <SaveButtons
             isSaveDisabled={memberIds.length < MIN_GROUP_SIZE}
-            onSave={saveAndClose}
+            onSave={saveGroupAndClose}
             onDelete={savedMemberIds.length > 0 ? requestDelete : undefined}
           />
         </>

@@ -33,11 +33,11 @@ export function MemberSheet({ navigation, route }: RouteProps<'MemberSheet'>) {
   const form = useMemberForm(roster, member);
   const nameInputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
-  function saveAndClose() {
+  function saveMemberAndClose() {
     if (form.saveMember() !== null) navigation.goBack();
   }
 
-  function saveAndAddNext() {
+  function saveMemberAndReset() {
     const name = form.saveMember();
     if (name === null) return;
     showToast('success', t('member.added', { name }));
@@ -53,11 +53,11 @@ export function MemberSheet({ navigation, route }: RouteProps<'MemberSheet'>) {
   }
 
   const footer = member ? (
-    <SaveButtons onSave={saveAndClose} onDelete={() => requestDelete(member)} />
+    <SaveButtons onSave={saveMemberAndClose} onDelete={() => requestDelete(member)} />
   ) : (
     <ButtonRow>
-      <Button variant="tonal" label={t('member.addNext')} onPress={saveAndAddNext} style={layout.fill} />
-      <Button variant="primary" label={t('common.save')} onPress={saveAndClose} style={layout.fill} />
+      <Button variant="tonal" label={t('member.addNext')} onPress={saveMemberAndReset} style={layout.fill} />
+      <Button variant="primary" label={t('common.save')} onPress={saveMemberAndClose} style={layout.fill} />
     </ButtonRow>
   );
 
@@ -73,7 +73,7 @@ export function MemberSheet({ navigation, route }: RouteProps<'MemberSheet'>) {
             ref={nameInputRef}
             label={t('member.name')}
             autoFocus={!member}
-            onSubmitEditing={saveAndClose}
+            onSubmitEditing={saveMemberAndClose}
             {...form.nameFieldProps}
           />
         </Field>

@@ -20,10 +20,11 @@ export function SnapshotOfferScreen({ snapshot }: { snapshot: Backup }) {
   const { restoreSnapshot, deleteSnapshot } = useActions();
   const showDialog = useDialog();
   const checkLimit = useLimitCheck();
-  const rosters = t('count.rosters', { count: snapshot.rosters.length });
+  const rosterCountLabel = t('count.rosters', { count: snapshot.rosters.length });
 
-  function restoreAndReport() {
-    if (checkLimit(restoreSnapshot())) showToast('success', t('backup.restored', { rosters }));
+  function acceptSnapshot() {
+    if (checkLimit(restoreSnapshot()))
+      showToast('success', t('backup.restored', { rosters: rosterCountLabel }));
   }
 
   function discardSnapshot() {
@@ -44,7 +45,11 @@ export function SnapshotOfferScreen({ snapshot }: { snapshot: Backup }) {
       footer={
         <>
           <Button label={t('snapshot.decline')} onPress={requestDiscard} />
-          <Button variant="primary" label={t('backup.restore', { rosters })} onPress={restoreAndReport} />
+          <Button
+            variant="primary"
+            label={t('backup.restore', { rosters: rosterCountLabel })}
+            onPress={acceptSnapshot}
+          />
         </>
       }
     >

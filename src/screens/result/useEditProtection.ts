@@ -10,6 +10,7 @@ export function useEditProtection(isConfirmed: boolean): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showDialog = useDialog();
+  // An edit keeps the `historyEntryId` of the revision before it. A split or Redo has a new one.
   const isEdited = useSelector(
     ({ revisions }) => revisions.at(-2)?.historyEntryId === revisions.at(-1)?.historyEntryId,
   );

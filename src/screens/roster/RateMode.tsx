@@ -31,10 +31,10 @@ export function RateMode({ rosterId, topBar, query, onDone }: Props) {
   const editRoster = useRosterEditor(rosterId);
   const tags = useSelector((state) => selectRoster(state, rosterId).tags);
   const [editedField, setEditedField] = useState<(typeof EDITED_FIELDS)[number]>('skill');
-  // The first id that names a tag is the selection. A new tag's id does so only once that tag is saved.
-  const [preferredTagIds, setPreferredTagIds] = useState<(string | undefined)[]>([]);
-  const selectedTag =
-    preferredTagIds.map((id) => tags.find((tag) => tag.id === id)).find(Boolean) ?? tags.at(0);
+  const [tagSelection, setTagSelection] = useState<{ tagId?: string; newTagId?: string }>({});
+  const findTag = (tagId: string | undefined) => tags.find(({ id }) => id === tagId);
+  // `newTagId` names a tag only once the user has saved that tag.
+  const selectedTag = findTag(tagSelection.newTagId) ?? findTag(tagSelection.tagId) ?? tags.at(0);
 
   function renderMember(member: Member) {
     const saveChanges = (changes: MemberChanges) =>
@@ -69,12 +69,12 @@ export function RateMode({ rosterId, topBar, query, onDone }: Props) {
               role="radio"
               label={tag.label}
               isSelected={tag === selectedTag}
-              onPress={() => setPreferredTagIds([tag.id])}
+              onPress={() => setTagSelection({ tagId: tag.id })}
             />
           ))}
           <NewTagChip
             rosterId={rosterId}
-            onOpen={(newTagId) => setPreferredTagIds([newTagId, selectedTag?.id])}
+            onOpen={(newTagId) => setTagSelection({ tagId: selectedTag?.id, newTagId })}
           />
         </View>
       )}

@@ -13,7 +13,7 @@ export function DeleteAllRow() {
   const showDialog = useDialog();
   const { deleteAllData } = useActions();
 
-  async function deleteAndReport() {
+  async function deleteDataAndReport() {
     try {
       await deleteAllData();
       showToast('success', t('settings.deletedAll'));
@@ -27,7 +27,7 @@ export function DeleteAllRow() {
     showDialog({
       title: t('settings.deleteAllTitle'),
       message: t('settings.deleteAllMessage'),
-      confirmation: { label: t('settings.deleteAllConfirm'), onConfirm: () => void deleteAndReport() },
+      confirmation: { label: t('settings.deleteAllConfirm'), onConfirm: () => void deleteDataAndReport() },
     });
   }
 

@@ -6,7 +6,7 @@ import { type Random, shuffleItems } from './random';
 export const MAX_EXHAUSTIVE_MEMBER_COUNT = 10;
 
 /** Visits each way to fill the empty `partition`. Returns the best, or `initialBest` if none beats it. */
-export function searchExhaustively(
+export function searchAllPartitions(
   partition: Partition,
   random: Random,
   previous: Partition | undefined,
