@@ -20,7 +20,13 @@ import { SPLIT_SCENES } from './splitScenes';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const BUSY_STATE_WAIT_MS = 500;
-const LAYOUT_WAIT_MS = 100;
+const LAYOUT_WAIT_MS = 250;
+
+/** Drops timers of 2 s and longer, so that a toast stays for all the captures of its scene. */
+const KEEP_TOASTS_SCRIPT = `{
+  const startTimer = window.setTimeout;
+  window.setTimeout = (callback, delayMs) => (delayMs >= 2000 ? 0 : startTimer(callback, delayMs));
+}`;
 
 const DEVICES = {
   phone: { viewport: PHONE_VIEWPORT, insets: { top: 47, bottom: 34 } },
@@ -52,7 +58,7 @@ async function emulateDevice(
 
 async function openScene(app: AppPage, scene: Scene): Promise<void> {
   await emulateDevice(app, DEVICES.phone);
-  await app.page.clock.install({ time: SCENE_TIME.toDate() });
+  await app.page.clock.setSystemTime(SCENE_TIME.toDate());
   await app.page.addInitScript(
     ({ storedValues, snapshotText }) => {
       Object.assign(localStorage, storedValues);
@@ -62,23 +68,19 @@ async function openScene(app: AppPage, scene: Scene): Promise<void> {
   );
   await app.page.goto(`/?${scene.query ?? ''}`);
   await app.getControl('heading', 'EvenSides').waitFor();
+  await app.page.evaluate(KEEP_TOASTS_SCRIPT);
   for (const runStep of scene.steps ?? []) await runStep(app);
 }
 
 async function saveScreenshots(app: AppPage, sceneName: string, language: Language): Promise<void> {
   const { page } = app;
-  // With the clock paused, a toast stays for all the captures.
-  await page.clock.setFixedTime(SCENE_TIME.toDate());
-  await page.clock.pauseAt(SCENE_TIME.toDate());
-  await page.clock.setSystemTime(SCENE_TIME.add(1, 'minute').toDate());
-  await page.clock.runFor(BUSY_STATE_WAIT_MS);
+  await page.waitForTimeout(BUSY_STATE_WAIT_MS);
+  await page.mouse.move(-1, -1);
   for (const [deviceName, device] of Object.entries(DEVICES)) {
     await emulateDevice(app, device);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.mouse.move(-1, -1);
-      await page.waitForTimeout(2 * LAYOUT_WAIT_MS);
-      await page.clock.runFor(LAYOUT_WAIT_MS);
+      await page.waitForTimeout(LAYOUT_WAIT_MS);
       const path = `${OUTPUT_DIRECTORY}/${deviceName}-${language}-${colorScheme}/${sceneName}.png`;
       await page.screenshot({ path, animations: 'disabled' });
     }
