@@ -1,11 +1,13 @@
 import type { Roster } from '@/domain/roster/types';
 
-import { buildMember, buildRoster } from './builders';
+import { buildMember, buildRoster, PURCHASED_PRO } from './builders';
 import { renderApp } from './renderApp';
 import type { ServiceOptions } from './testServices';
-import { pressButton } from './userActions';
+import { enterText, pressButton } from './userActions';
 
 export const GK_TAG = { id: 'gk', label: 'GK' };
+
+export const WITH_PRO = { entitlement: PURCHASED_PRO };
 
 /** Expires at 19:10, five minutes after the test clock starts. */
 export const EXPIRING_PRO = { proUntil: new Date(2027, 0, 12, 19, 10).toISOString() };
@@ -58,5 +60,11 @@ export async function renderResult(roster: Roster, options: ServiceOptions = {})
 export async function renderPasteSheet(roster = buildRoster()) {
   const services = await renderRoster(roster);
   await pressButton('Paste names');
+  return services;
+}
+
+export async function renderPastePreview(text: string, roster = buildRoster()) {
+  const services = await renderPasteSheet(roster);
+  await enterText('List of names', text);
   return services;
 }

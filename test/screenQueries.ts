@@ -1,7 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { getImageView, getResultTeams } from './userActions';
-
 export const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 export const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
 export const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
@@ -22,6 +20,15 @@ export const getHeadingTexts = () => screen.getAllByRole('heading').map(getTextC
 
 export function getCheckboxLabels(filter: { checked?: boolean } = {}): string[] {
   return screen.queryAllByRole('checkbox', filter).map((checkbox) => checkbox.props.accessibilityLabel);
+}
+
+/** Returns the accessibility label of each name on each card of Result. */
+export function getResultTeams(): string[][] {
+  return screen.getAllByTestId(/^team-card-/).map((card) =>
+    within(card)
+      .getAllByHintText('Tap two names to swap them')
+      .map((nameCell) => nameCell.props.accessibilityLabel),
+  );
 }
 
 /** The seed decides which team has which letter, so the teams are sorted by their first name. */
@@ -47,6 +54,9 @@ export function getHistoryTeams(): string[] {
     .map((row) => row.props['aria-label'].replace(teamPrefix, ''))
     .sort();
 }
+
+/** The image is mounted from the press on "Share image" until it has been captured. */
+export const getImageView = () => screen.getByTestId('teams-image', { includeHiddenElements: true });
 
 export function getImageTexts(): string[] {
   return within(getImageView()).getAllByText(/./, { includeHiddenElements: true }).map(getTextContent);

@@ -1,9 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from './renderApp';
+import { getButton, getImageView, getResultTeams } from './screenQueries';
 import type { TestServices } from './testServices';
 
-export async function pressControl(role: string, name: string | RegExp) {
+async function pressControl(role: string, name: string | RegExp) {
   await fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
@@ -19,8 +20,7 @@ export async function pressButtons(...names: (string | RegExp)[]) {
 
 /** Runs a swipe action of a roster's row, as a screen reader does. */
 export async function runRosterAction(rosterName: string, actionName: 'rename' | 'delete') {
-  const row = screen.getByRole('button', { name: rosterName });
-  await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+  await fireEvent(getButton(rosterName), 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime();
 }
 
@@ -28,23 +28,14 @@ export async function enterText(label: string, text: string) {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export async function openSplitSettings(rosterName = 'Futsal') {
-  await pressButton(rosterName);
-  await pressButton('Split teams');
+/** Starts on the home screen, and opens the roster that has the builders' default name. */
+export async function openSplitSettings() {
+  await pressButtons('Futsal', 'Split teams');
 }
 
-export async function openResult(rosterName = 'Futsal') {
-  await openSplitSettings(rosterName);
+export async function openResult() {
+  await openSplitSettings();
   await pressButton('Split');
-}
-
-/** Returns the accessibility label of each name on each card of Result. */
-export function getResultTeams(): string[][] {
-  return screen.getAllByTestId(/^team-card-/).map((card) =>
-    within(card)
-      .getAllByHintText('Tap two names to swap them')
-      .map((nameCell) => nameCell.props.accessibilityLabel),
-  );
 }
 
 /** Returns the teams that each Redo gave. */
@@ -56,9 +47,6 @@ export async function repeatRedo(redoCount: number): Promise<string[][][]> {
   }
   return splits;
 }
-
-/** The image is mounted from the press on "Share image" until it has been captured. */
-export const getImageView = () => screen.getByTestId('teams-image', { includeHiddenElements: true });
 
 /** Sends the native layout event that the app waits for before it captures the image. */
 export async function finishImageLayout(height = 600) {

@@ -16,12 +16,12 @@ import {
   getHeading,
   getHeadingTexts,
   getHistoryTeams,
+  getResultTeams,
   getSortedTeams,
   getTeamSizes,
 } from '../screenQueries';
 import {
   enterText,
-  getResultTeams,
   openResult,
   pressButton,
   pressButtons,
@@ -114,17 +114,27 @@ describe('6. Redo', () => {
   });
 });
 
-test('12. Roster isolation: deleting one roster keeps the members and history of another', async () => {
+describe('12. Roster isolation', () => {
   const history = [buildHistoryEntry('split', [['P1'], ['P2']])];
+  const deletedRoster = buildRoster(buildMembers(2), { history });
   const keptRoster = buildRoster(buildMembers(2), { id: 'class', name: 'Class', history });
-  const services = await renderApp({ rosters: [buildRoster(buildMembers(2), { history }), keptRoster] });
-  await runRosterAction('Futsal', 'delete');
 
-  await pressButton('Delete');
+  beforeEach(async () => {
+    const services = await renderApp({ rosters: [deletedRoster, keptRoster] });
+    await runRosterAction('Futsal', 'delete');
+    await pressButton('Delete');
+    await restartApp(services);
+  });
 
-  await restartApp(services);
-  await pressButton('Class');
-  expect(getCheckboxLabels()).toEqual(['P1 is here', 'P2 is here']);
-  await pressButton('History');
-  expect(getHistoryTeams()).toEqual(['P1', 'P2']);
+  test('deleting one roster keeps the members of another', async () => {
+    await pressButton('Class');
+
+    expect(getCheckboxLabels()).toEqual(['P1 is here', 'P2 is here']);
+  });
+
+  test('deleting one roster keeps the history of another', async () => {
+    await pressButtons('Class', 'History');
+
+    expect(getHistoryTeams()).toEqual(['P1', 'P2']);
+  });
 });

@@ -8,18 +8,17 @@ import {
   buildMembers,
   buildMembersWithSkills,
   buildRoster,
-  PURCHASED_PRO,
 } from '../builders';
-import { buildRatedRoster, EVEN_TEAMS, GK_TAG, renderResult, renderSplitSettings } from '../scenarios';
-import { getAlertTexts, getHeading, getSortedTeams, getSwitch } from '../screenQueries';
 import {
-  getResultTeams,
-  pressButton,
-  pressButtons,
-  pressCheckbox,
-  pressSwitch,
-  repeatRedo,
-} from '../userActions';
+  buildRatedRoster,
+  EVEN_TEAMS,
+  GK_TAG,
+  renderResult,
+  renderSplitSettings,
+  WITH_PRO,
+} from '../scenarios';
+import { getAlertTexts, getHeading, getResultTeams, getSortedTeams, getSwitch } from '../screenQueries';
+import { pressButton, pressButtons, pressCheckbox, pressSwitch, repeatRedo } from '../userActions';
 
 describe('7. Pro lock and unlock', () => {
   beforeEach(() => renderSplitSettings(buildRatedRoster()));
@@ -49,7 +48,7 @@ describe('7. Pro lock and unlock', () => {
 
 test('8. Apart constraint: 20 Redos never put the pair on one team', async () => {
   const roster = buildRoster(buildMembers(8), { groups: [buildGroup('apart', ['P1', 'P2'])] });
-  await renderResult(roster, { entitlement: PURCHASED_PRO });
+  await renderResult(roster, WITH_PRO);
 
   const splits = await repeatRedo(20);
 
@@ -61,7 +60,7 @@ test('9. Spread tags: each of 4 teams has exactly one of 4 GKs', async () => {
   const keepers = buildMembersWithSkills([5, 1, 4, 2]).map((member) => ({ ...member, tagIds: ['gk'] }));
   const outfielders = ['Abe', 'Ito', 'Mori', 'Sato'].map((name) => buildMember(name));
   const roster = buildRoster([...keepers, ...outfielders], { tags: [GK_TAG], splitValue: 4 });
-  await renderSplitSettings(roster, { entitlement: PURCHASED_PRO });
+  await renderSplitSettings(roster, WITH_PRO);
   await pressButton('Tags to spread');
   await pressCheckbox('GK');
 
@@ -86,9 +85,7 @@ test('10. Avoid recent: 20 Redos repeat fewer pairs with the switch on than off'
   const countPairs = (names) => (names.length * (names.length - 1)) / 2;
   const countTeamRepeats = (team) => sumBy(recentTeams, (recent) => countPairs(intersection(team, recent)));
   const countRepeatedPairs = (teams) => sumBy(teams, countTeamRepeats);
-  await renderResult(buildRoster(buildMembers(9), { history, splitValue: 3 }), {
-    entitlement: PURCHASED_PRO,
-  });
+  await renderResult(buildRoster(buildMembers(9), { history, splitValue: 3 }), WITH_PRO);
   const meanWithSwitchOff = meanBy(await repeatRedo(20), countRepeatedPairs);
   await pressButtons('Back', 'Split teams');
   await pressSwitch('Avoid recent pairings');

@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { intersection } from 'es-toolkit';
 
-import {
-  buildGroup,
-  buildHistoryEntry,
-  buildMember,
-  buildMembers,
-  buildRoster,
-  PURCHASED_PRO,
-} from '../builders';
+import { buildGroup, buildHistoryEntry, buildMember, buildMembers, buildRoster } from '../builders';
 import { advanceTime, renderApp } from '../renderApp';
 import {
   AFTER_PRO_EXPIRY,
@@ -19,11 +12,11 @@ import {
   GK_TAG,
   renderResult,
   renderSplitSettings,
+  WITH_PRO,
 } from '../scenarios';
-import { getAlertTexts, getButton, getSortedTeams } from '../screenQueries';
-import { getResultTeams, pressButton, pressButtons } from '../userActions';
+import { getAlertTexts, getButton, getResultTeams, getSortedTeams } from '../screenQueries';
+import { pressButton, pressButtons } from '../userActions';
 
-const WITH_PRO = { entitlement: PURCHASED_PRO };
 const APART_GROUPS = [buildGroup('apart', ['Abe', 'Ito'])];
 
 describe('Apart/together', () => {

@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildGroup,
-  buildMember,
-  buildMembers,
-  buildMembersWithSkills,
-  buildRoster,
-  PURCHASED_PRO,
-} from '../builders';
-import { buildRatedRoster, renderResult, renderRoster, renderSplitSettings } from '../scenarios';
+import { buildGroup, buildMember, buildMembers, buildMembersWithSkills, buildRoster } from '../builders';
+import { buildRatedRoster, renderResult, renderRoster, renderSplitSettings, WITH_PRO } from '../scenarios';
 import { getAlertTexts, getButton, getButtonHint, getHistoryTeams, getTeamSizes } from '../screenQueries';
 import { finishImageLayout, pressButton, pressButtons } from '../userActions';
 
@@ -51,7 +44,7 @@ describe('Minimums', () => {
 describe('Deletes', () => {
   test('a deleted member is removed from its groups', async () => {
     const groups = [buildGroup('apart', ['Abe', 'Ito', 'Mori'])];
-    await renderRoster(buildRatedRoster({ groups }), { entitlement: PURCHASED_PRO });
+    await renderRoster(buildRatedRoster({ groups }), WITH_PRO);
 
     await pressButtons('Edit Ito', 'Delete', 'Delete');
 

@@ -37,7 +37,7 @@ describe('search', () => {
     expect(screen.getByText('Nobody by that name')).toBeOnTheScreen();
   });
 
-  test('counts the whole roster after a match is unticked', async () => {
+  test('counts the whole roster after a match is marked absent', async () => {
     await renderSearch('Sato');
 
     await pressCheckbox('Sato is here');
@@ -104,7 +104,7 @@ describe('Rate mode', () => {
     expect(screen.getByText('Make a tag, such as GK, then tick who has it.')).toBeOnTheScreen();
   });
 
-  test('chooses a tag that has just been made', async () => {
+  test('chooses a tag that has just been created', async () => {
     await renderTagMode([GK_TAG]);
     await pressButton('New tag');
     await enterText('Tag name', 'Leader');
@@ -132,10 +132,15 @@ describe('"Save, add next"', () => {
     await pressRadio('Skill: 5');
   });
 
-  test('reports the member and empties the form without an error', async () => {
+  test('reports the member, and no error for the emptied field', async () => {
     await pressButton('Save, add next');
 
     expect(getAlertTexts()).toEqual(['Added “Sato”']);
+  });
+
+  test('empties the name field', async () => {
+    await pressButton('Save, add next');
+
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
 
@@ -156,7 +161,7 @@ describe('with 1,000 members', () => {
     expect(getCheckboxLabels().length).toBeLessThan(100);
   });
 
-  test('ticking one re-renders only its row and the counter', async () => {
+  test('an attendance toggle re-renders only its row and the counter', async () => {
     const rowSpy = jest.spyOn(attendanceRowModule, 'AttendanceRow');
     const counterSpy = jest.spyOn(attendanceBarModule, 'AttendanceBar');
     const listSpy = jest.spyOn(memberListModule, 'MemberList');

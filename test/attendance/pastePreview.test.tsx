@@ -3,7 +3,7 @@ import * as clipboard from 'expo-clipboard';
 
 import { buildMember, buildRoster } from '../builders';
 import { restartApp } from '../renderApp';
-import { renderPasteSheet } from '../scenarios';
+import { renderPastePreview, renderPasteSheet } from '../scenarios';
 import { getAlertTexts, getButton, getCheckbox, getCheckboxLabels, getHeadingTexts } from '../screenQueries';
 import { enterText, pasteFromClipboard, pressButton, pressButtons, pressCheckbox } from '../userActions';
 
@@ -16,12 +16,6 @@ jest.mock('expo-clipboard', () => ({
 const LONG_LINE = 'Please bring both a light and a dark shirt';
 const TOO_LONG_MESSAGE = 'That is more than 100,000 characters. Paste a shorter list.';
 
-async function renderPreview(text, roster = buildRoster()) {
-  const services = await renderPasteSheet(roster);
-  await enterText('List of names', text);
-  return services;
-}
-
 describe('a skipped line', () => {
   test.each([
     ['Looks like a title', 'Tuesday futsal', 'Tuesday futsal\n\n1. Mira\n2. Jonas'],
@@ -30,15 +24,15 @@ describe('a skipped line', () => {
     ['On the waiting list', 'Tariq', '1. Mira\n2. Jonas\n\nWaiting list:\n1. Tariq'],
     ['Marked as not coming', 'Jonas', '1. Mira ✅\n2. Jonas ❌'],
     ['Too long for a name', LONG_LINE, `Mira\n${LONG_LINE}\nJonas`],
-  ])('is unticked with the reason "%s"', async (expectedReason, rowName, text) => {
-    await renderPreview(text);
+  ])('is deselected with the reason "%s"', async (expectedReason, rowName, text) => {
+    await renderPastePreview(text);
 
     expect(getCheckbox(rowName)).not.toBeChecked();
     expect(within(getCheckbox(rowName)).getByText(expectedReason)).toBeOnTheScreen();
   });
 
-  test('is added once it is ticked', async () => {
-    await renderPreview('1. Mira\n\nWaiting list:\n1. Tariq');
+  test('is added once it is selected', async () => {
+    await renderPastePreview('1. Mira\n\nWaiting list:\n1. Tariq');
     await pressCheckbox('Tariq');
 
     await pressButton('Add 2');
@@ -47,7 +41,7 @@ describe('a skipped line', () => {
   });
 
   test('is stored as a valid name when it had tabs', async () => {
-    const services = await renderPreview('No.\tName\n1\tMira\n2\tJonas');
+    const services = await renderPastePreview('No.\tName\n1\tMira\n2\tJonas');
     await pressCheckbox('No. Name');
     await pressButton('Add 3');
 
@@ -60,8 +54,8 @@ describe('a skipped line', () => {
   test.each([
     ['a duplicate', 'MIRA'],
     ['an overlong name', LONG_LINE],
-  ])('asks for a correction when %s is ticked', async (_kind, rowName) => {
-    await renderPreview(`Mira\n${rowName}\nJonas`);
+  ])('asks for a correction when %s is selected', async (_kind, rowName) => {
+    await renderPastePreview(`Mira\n${rowName}\nJonas`);
 
     await pressCheckbox(rowName);
 
@@ -69,8 +63,8 @@ describe('a skipped line', () => {
   });
 });
 
-test('an unticked name is not added', async () => {
-  await renderPreview('Sato, Ito、森');
+test('a deselected name is not added', async () => {
+  await renderPastePreview('Sato, Ito、森');
   await pressCheckbox('Ito');
 
   await pressButton('Add 2');
@@ -78,8 +72,8 @@ test('an unticked name is not added', async () => {
   expect(getCheckboxLabels()).toEqual(['Sato is here', '森 is here']);
 });
 
-test('a row stays unticked when another line is typed above it', async () => {
-  await renderPreview('Sato\nIto');
+test('a row stays deselected when another line is typed above it', async () => {
+  await renderPastePreview('Sato\nIto');
   await pressCheckbox('Ito');
 
   await enterText('List of names', 'Mori\nSato\nIto');
@@ -89,7 +83,7 @@ test('a row stays unticked when another line is typed above it', async () => {
 
 describe('a correction', () => {
   test('turns a second Sato into "Sato K"', async () => {
-    await renderPreview('Sato\nsato');
+    await renderPastePreview('Sato\nsato');
     await pressButton('Correct sato');
     await enterText('Name', 'Sato K');
 
@@ -99,7 +93,7 @@ describe('a correction', () => {
   });
 
   test("turns a member's name into a new person", async () => {
-    await renderPreview('Sato', buildRoster([buildMember('Sato')]));
+    await renderPastePreview('Sato', buildRoster([buildMember('Sato')]));
     await pressButton('Correct Sato');
     await enterText('Name', 'Sato K');
 
@@ -108,8 +102,8 @@ describe('a correction', () => {
     expect(getCheckboxLabels()).toEqual(['Sato is here', 'Sato K is here']);
   });
 
-  test('cannot duplicate another ticked row', async () => {
-    await renderPreview('Sato\nIto');
+  test('cannot duplicate another selected row', async () => {
+    await renderPastePreview('Sato\nIto');
     await pressButton('Correct Ito');
     await enterText('Name', 'Sato');
 
@@ -167,13 +161,13 @@ describe("the system's paste button on iOS", () => {
 
 describe('the field', () => {
   test('takes 100,000 characters', async () => {
-    await renderPreview('Sato\n'.padEnd(100_000, 'x'));
+    await renderPastePreview('Sato\n'.padEnd(100_000, 'x'));
 
     expect(getButton('Add 1')).toBeEnabled();
   });
 
   test('refuses 100,001 characters', async () => {
-    await renderPreview('Sato\n'.padEnd(100_001, 'x'));
+    await renderPastePreview('Sato\n'.padEnd(100_001, 'x'));
 
     expect(getAlertTexts()).toEqual([TOO_LONG_MESSAGE]);
     expect(getButton('Add 0')).toBeDisabled();

@@ -2,12 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMember, buildMembers, buildRoster } from '../builders';
 import { renderApp } from '../renderApp';
-import { buildRatedRoster, renderPasteSheet } from '../scenarios';
-import { getAlertTexts, getButton, getCheckboxLabels, getSwitch } from '../screenQueries';
+import { buildRatedRoster, renderPastePreview } from '../scenarios';
+import { getAlertTexts, getButton, getCheckboxLabels, getResultTeams, getSwitch } from '../screenQueries';
 import {
   enterText,
   finishImageLayout,
-  getResultTeams,
   pasteFromClipboard,
   pressButton,
   pressButtons,
@@ -17,10 +16,7 @@ import {
 
 const ATTENDANCE_SWITCH = 'Only these people are here today';
 
-async function renderSignUp(text, roster = buildRatedRoster()) {
-  await renderPasteSheet(roster);
-  await enterText('List of names', text);
-}
+const renderSignUp = (text) => renderPastePreview(text, buildRatedRoster());
 
 describe('without the attendance switch', () => {
   test('a pasted member is greyed out and cannot be added again', async () => {
@@ -51,8 +47,8 @@ describe('the attendance switch', () => {
   });
 
   test.each([
-    ['names whom it would untick', 'Sato\nIto', 'Will untick: Abe, Mori'],
-    ['says when it would untick nobody', 'Abe\nIto\nMori\nSato', 'Nobody will be unticked.'],
+    ['names the members it would mark absent', 'Sato\nIto', 'Will untick: Abe, Mori'],
+    ['says when it would mark nobody absent', 'Abe\nIto\nMori\nSato', 'Nobody will be unticked.'],
   ])('%s', async (_title, text, expectedNotice) => {
     await renderSignUp(text);
 
@@ -62,7 +58,7 @@ describe('the attendance switch', () => {
   });
 
   test('names all of a long list after "Show all"', async () => {
-    await renderSignUp('Sato', buildRoster(buildMembers(14)));
+    await renderPastePreview('Sato', buildRoster(buildMembers(14)));
     await pressSwitch(ATTENDANCE_SWITCH);
 
     await pressButton('Show all');
@@ -72,7 +68,7 @@ describe('the attendance switch', () => {
     ]);
   });
 
-  test('ticks the listed members and new names, and unticks the rest', async () => {
+  test('marks only the listed members and new names present', async () => {
     await renderSignUp('Sato\nUeda\nKato');
     await pressSwitch(ATTENDANCE_SWITCH);
 
@@ -83,8 +79,8 @@ describe('the attendance switch', () => {
 
   test.each([
     ['works when no name is new', 'sato\nＵＥＤＡ'],
-    ['unticks a member marked as not coming', '1. Sato\n2. Ueda\n3. Ito ❌'],
-    ['unticks a member on the waiting list', '1. Sato\n2. Ueda\n\nWaiting list:\n1. Ito'],
+    ['marks a member absent who is not coming', '1. Sato\n2. Ueda\n3. Ito ❌'],
+    ['marks a member absent who is on the waiting list', '1. Sato\n2. Ueda\n\nWaiting list:\n1. Ito'],
     ['counts "Sato (GK)" as the member Sato', 'Sato (GK)\nUeda'],
   ])('%s', async (_title, text) => {
     await renderSignUp(text);
@@ -95,7 +91,7 @@ describe('the attendance switch', () => {
     expect(getCheckboxLabels({ checked: true })).toEqual(['Sato is here', 'Ueda is here']);
   });
 
-  test('lets a listed member be unticked in the preview', async () => {
+  test('lets a listed member be deselected in the preview', async () => {
     await renderSignUp('Abe\nIto\nMori\nSato');
     await pressSwitch(ATTENDANCE_SWITCH);
 
@@ -116,7 +112,7 @@ describe('"Sato (GK)"', () => {
     ['alone', 'Sato (GK)'],
     ['after Sato', 'Sato\nSato (GK)'],
   ])('listed %s becomes a new member after "Someone else"', async (_position, text) => {
-    await renderSignUp(text, buildRoster([buildMember('Sato')]));
+    await renderPastePreview(text, buildRoster([buildMember('Sato')]));
 
     await pressButtons('Sato (GK) is someone else', 'Add 1');
 

@@ -5,7 +5,7 @@ import { buildRatedRoster, renderResult, renderRoster, renderSplitSettings } fro
 import { getButton } from '../screenQueries';
 import { pressButton, pressButtons, pressCheckbox } from '../userActions';
 
-test('"Share text" stays usable when the share sheet never reports back', async () => {
+test('"Share text" stays usable when the share promise never settles', async () => {
   const { sharing } = await renderResult(buildRatedRoster());
   sharing.shareText.mockReturnValue(new Promise(() => undefined));
 
@@ -57,11 +57,21 @@ describe('a screen reader', () => {
   });
 });
 
-test('a tick, a split and a confirmation each play their haptic', async () => {
-  const { device } = await renderRoster(buildRatedRoster());
+test.each([
+  ['an attendance toggle', 'selection', renderRoster, () => pressCheckbox('Ueda is here')],
+  ['a split', 'impact', renderSplitSettings, () => pressButton('Split')],
+])('%s plays the %s haptic', async (_action, expectedEffect, renderScreen, performAction) => {
+  const { device } = await renderScreen(buildRatedRoster());
 
-  await pressCheckbox('Ueda is here');
-  await pressButtons('Split teams', 'Split', 'Confirm');
+  await performAction();
 
-  expect(device.playHaptic.mock.calls.flat()).toEqual(['selection', 'impact', 'success']);
+  expect(device.playHaptic.mock.calls.flat()).toEqual([expectedEffect]);
+});
+
+test("Confirm plays the success haptic after the split's", async () => {
+  const { device } = await renderResult(buildRatedRoster());
+
+  await pressButton('Confirm');
+
+  expect(device.playHaptic.mock.calls.flat()).toEqual(['impact', 'success']);
 });

@@ -5,7 +5,9 @@ import { isRosterKey } from '@/storage/keys';
 
 import { buildMembers, buildRoster, PURCHASED_PRO } from '../builders';
 import { renderApp } from '../renderApp';
-import { getResultTeams, openResult, pressButton, pressButtons, pressRadio } from '../userActions';
+import { WITH_PRO } from '../scenarios';
+import { getCheckbox, getRadio, getResultTeams } from '../screenQueries';
+import { openResult, pressButton, pressButtons, pressRadio } from '../userActions';
 import {
   buildPickedFile,
   CHESS,
@@ -56,13 +58,21 @@ describe('export', () => {
     expect(screen.getByText(UNREADABLE_NOTE)).toBeOnTheScreen();
   });
 
-  test('shares one dated file with every roster and no entitlement', async () => {
+  test('names the file by date', async () => {
     const { sharing } = await openBackupScreen({ rosters: [FUTSAL, CHESS], entitlement: PURCHASED_PRO });
 
     await pressButtons('Export a backup', 'Export');
 
-    const [[fileName, json]] = sharing.shareJson.mock.calls;
+    const [[fileName]] = sharing.shareJson.mock.calls;
     expect(fileName).toBe('evensides-backup-2027-01-12.json');
+  });
+
+  test('shares every roster and no entitlement', async () => {
+    const { sharing } = await openBackupScreen({ rosters: [FUTSAL, CHESS], entitlement: PURCHASED_PRO });
+
+    await pressButtons('Export a backup', 'Export');
+
+    const [[, json]] = sharing.shareJson.mock.calls;
     expect(JSON.parse(json)).toEqual({
       schemaVersion: 1,
       format: 'evensides-backup',
@@ -97,11 +107,16 @@ describe('restore', () => {
     },
   );
 
-  test('offers the choices for an unreadable roster, and keeps it by default', async () => {
+  test('says when the stored copy of a roster is unreadable', async () => {
     await previewBackup([FUTSAL], { textByKey: { [FUTSAL_KEY]: CORRUPT_TEXT } });
 
     expect(screen.getByText('The copy on this phone could not be read')).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Keep mine' })).toBeChecked();
+  });
+
+  test('keeps an unreadable roster by default', async () => {
+    await previewBackup([FUTSAL], { textByKey: { [FUTSAL_KEY]: CORRUPT_TEXT } });
+
+    expect(getRadio('Keep mine')).toBeChecked();
   });
 
   test('shows no message when the picker is cancelled', async () => {
@@ -132,7 +147,7 @@ describe('restore', () => {
 
 describe('a restored roster whose ids repeat or name no record', () => {
   async function restoreRoster() {
-    await previewBackup([ROSTER_WITH_INVALID_REFERENCES], { entitlement: PURCHASED_PRO });
+    await previewBackup([ROSTER_WITH_INVALID_REFERENCES], WITH_PRO);
     await pressButtons('Restore 1 roster', 'Back', 'Back');
   }
 
@@ -157,6 +172,6 @@ describe('a restored roster whose ids repeat or name no record', () => {
 
     await pressButtons('Futsal', 'Edit P4');
 
-    expect(screen.getByRole('checkbox', { name: 'GK' })).toBeChecked();
+    expect(getCheckbox('GK')).toBeChecked();
   });
 });

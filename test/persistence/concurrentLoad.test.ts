@@ -6,10 +6,10 @@ import { createTestServices } from '../testServices';
 import { CHESS, FUTSAL, FUTSAL_KEY, STORAGE_ERROR } from './sampleData';
 import { blockNextRead, failNextRead, flushMicrotasks, getRosterNames, loadStore } from './storeHelpers';
 
-/** Starts `load`, and lets every read finish except that of the entitlement. Returns a function that ends it. */
-async function beginLoad(services, load) {
+/** Calls `startLoad`, and blocks only the read of the entitlement. Returns a function that ends the load. */
+async function beginLoad(services, startLoad) {
   const unblockRead = blockNextRead(services, ENTITLEMENT_KEY);
-  const pendingLoad = load();
+  const pendingLoad = startLoad();
   await flushMicrotasks();
   return async () => {
     unblockRead();
@@ -63,7 +63,7 @@ test('the snapshot is not written before loading ends', async () => {
   expect(services.snapshotFile.writeText).not.toHaveBeenCalled();
 });
 
-test('a pending Retry brings nothing back after Delete all data', async () => {
+test('a pending Retry restores nothing after Delete all data', async () => {
   const { services, store, finishRetry } = await beginRetry();
   await store.actions.deleteAllData();
 
@@ -73,7 +73,7 @@ test('a pending Retry brings nothing back after Delete all data', async () => {
   expect([...services.storage.textByKey.keys()]).toEqual([]);
 });
 
-test('a pending Retry does not bring back a discarded roster', async () => {
+test('a pending Retry does not restore a discarded roster', async () => {
   const { store, finishRetry } = await beginRetry();
   await store.actions.discardUnreadableData();
 

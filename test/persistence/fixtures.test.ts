@@ -13,16 +13,19 @@ const readFixture = (name) => readFileSync(path.join(__dirname, '../fixtures/v1'
 
 afterEach(() => jest.useRealTimers());
 
-test.each(['plain-roster.json', 'full-roster.json'])('the version 1 %s loads whole', async (name) => {
-  const text = readFixture(name);
-  const expectedRoster = omit(JSON.parse(text), ['schemaVersion']);
+test.each(['plain-roster.json', 'full-roster.json'])(
+  'the version 1 %s loads with every field',
+  async (name) => {
+    const text = readFixture(name);
+    const expectedRoster = omit(JSON.parse(text), ['schemaVersion']);
 
-  const { store } = await startStore({ textByKey: { [`evensides:roster:${expectedRoster.id}`]: text } });
+    const { store } = await startStore({ textByKey: { [`evensides:roster:${expectedRoster.id}`]: text } });
 
-  expect(store.getState().rosters).toMatchObject([expectedRoster]);
-});
+    expect(store.getState().rosters).toMatchObject([expectedRoster]);
+  },
+);
 
-test('the version 1 settings load whole', async () => {
+test('the version 1 settings load with every field', async () => {
   const { store } = await startStore({ textByKey: { 'evensides:settings': readFixture('settings.json') } });
 
   expect(store.getState().settings).toMatchObject({
@@ -34,7 +37,7 @@ test('the version 1 settings load whole', async () => {
   });
 });
 
-test('the version 1 entitlement loads whole', async () => {
+test('the version 1 entitlement loads with every field', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-12T12:00:00.000Z') });
 
   const { store } = await startStore({
@@ -47,7 +50,7 @@ test('the version 1 entitlement loads whole', async () => {
   });
 });
 
-test('the version 1 backup loads whole', () => {
+test('the version 1 backup loads with every field', () => {
   const text = readFixture('backup.json');
 
   expect(parseBackup(text).backup).toMatchObject({

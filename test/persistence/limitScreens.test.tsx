@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMembers, buildRoster, PURCHASED_PRO } from '../builders';
 import { renderApp } from '../renderApp';
+import { queryButton } from '../screenQueries';
 import {
   enterText,
   openResult,
@@ -64,7 +65,7 @@ test('a paste of 100,001 characters is refused', async () => {
   await enterText('List of names', 'Sato\n'.padEnd(100_001, 'x'));
 
   expect(screen.getByText(/^That is more than 100,000 characters/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add 1' })).not.toBeOnTheScreen();
+  expect(queryButton('Add 1')).not.toBeOnTheScreen();
 });
 
 describe('a member that takes the roster past 1.8 MB', () => {

@@ -102,7 +102,7 @@ describe('Confirm', () => {
     expect(actions.findHistoryOverflow('futsal')).toEqual(expectedIds);
   });
 
-  test('drops no history unasked', async () => {
+  test('deletes no history by default', async () => {
     const { store, actions } = await startStore({ rosters: [buildRosterOfSize(1_500_000)] });
     actions.startSplit('futsal');
 

@@ -25,12 +25,12 @@ const pickItem = (items, index) => items[index % items.length];
 const pickId = (records, index) => pickItem(records, index)?.id;
 const getIds = (records) => records.map(({ id }) => id);
 
-function toValidName(text, maxLength = MAX_NAME_LENGTH) {
+function getValidName(text, maxLength = MAX_NAME_LENGTH) {
   return validateName(text, { maxLength, otherNames: [] }) ? 'Name' : normalizeName(text);
 }
 
 const ROSTER_EDITS = {
-  renameRoster: (roster, { text }) => ({ ...roster, name: toValidName(text) }),
+  renameRoster: (roster, { text }) => ({ ...roster, name: getValidName(text) }),
   pasteEveryLine(roster, { lines, isOn }, createIdentity) {
     const rows = createPasteRows(lines.join('\n'), roster.members);
     const editByRowId = new Map(rows.map((row) => [row.id, { isSelected: true }]));
@@ -39,14 +39,14 @@ const ROSTER_EDITS = {
   },
   editMember: (roster, { index, text, isOn }) =>
     updateMember(roster, pickId(roster.members, index), {
-      name: toValidName(text),
+      name: getValidName(text),
       skill: pickItem(SKILL_LEVELS, index),
       present: isOn,
       tagIds: getIds(roster.tags),
     }),
   deleteMember: (roster, { index }) => deleteMember(roster, pickId(roster.members, index)),
   addTag: (roster, { text }, createIdentity) =>
-    saveTag(roster, { id: createIdentity().id, label: toValidName(text, MAX_TAG_LENGTH) }),
+    saveTag(roster, { id: createIdentity().id, label: getValidName(text, MAX_TAG_LENGTH) }),
   deleteTag: (roster, { index }) => deleteTag(roster, pickId(roster.tags, index)),
   addGroup(roster, { index }, createIdentity) {
     const memberIds = getIds(roster.members).slice(0, 1 + (index % MAX_GROUP_SIZE));
@@ -66,7 +66,7 @@ const ROSTER_EDITS = {
     }),
   setTeamStyle: (roster, { index, text, isOn }) =>
     setTeamStyle(roster, index % 11, {
-      name: isOn ? toValidName(text) : null,
+      name: isOn ? getValidName(text) : null,
       colorIndex: index % TEAM_COLOR_COUNT,
     }),
   deleteSplit: (roster, { index }) => deleteHistoryEntry(roster, pickId(roster.history, index)),
@@ -78,7 +78,7 @@ const ROSTER_ACTIONS = {
     actions.restoreRosters([
       { roster: { ...roster, history: [] }, choice: pickItem(RESTORE_CHOICES, index) },
     ]),
-  splitAndConfirm({ actions, getState }, roster, { isOn }) {
+  confirmNewSplit({ actions, getState }, roster, { isOn }) {
     if (validateSplit(roster, getState().isProActive)) return;
     actions.startSplit(roster.id);
     if (isOn) actions.redoSplit(roster.id);
@@ -89,7 +89,7 @@ const ROSTER_ACTIONS = {
 const APP_ACTIONS = {
   createRoster: ({ actions }, { text, index }) =>
     actions.saveRosters([
-      createRoster(actions.createIdentity(), toValidName(text), pickItem(SPLIT_MODES, index)),
+      createRoster(actions.createIdentity(), getValidName(text), pickItem(SPLIT_MODES, index)),
     ]),
   updateSettings: ({ actions }, { index, isOn }) =>
     actions.updateSettings({

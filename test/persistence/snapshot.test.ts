@@ -59,7 +59,7 @@ describe('the snapshot', () => {
     expect(services.snapshotFile.writeText).not.toHaveBeenCalled();
   });
 
-  test('does not come back from a pending write after Delete all data', async () => {
+  test('is not recreated by a pending write after Delete all data', async () => {
     const { services, store, actions } = await startStore({ rosters: [FUTSAL] });
     const unblockWrite = blockNextCall(services.snapshotFile.writeText);
     renameRoster(store, 'futsal', 'Renamed');

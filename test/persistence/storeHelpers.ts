@@ -48,7 +48,7 @@ export function blockNextCall(mock: jest.Mock) {
 function interceptNextRead(
   { storage }: TestServices,
   interceptedKey: string,
-  intercept: () => Promise<unknown>,
+  onRead: () => Promise<unknown>,
 ) {
   const readText = storage.getItem.getMockImplementation();
   let hasIntercepted = false;
@@ -56,7 +56,7 @@ function interceptNextRead(
     const text = (await readText?.(key)) ?? null;
     if (key === interceptedKey && !hasIntercepted) {
       hasIntercepted = true;
-      await intercept();
+      await onRead();
     }
     return text;
   });

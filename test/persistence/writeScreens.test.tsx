@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PURCHASED_PRO } from '../builders';
 import { renderApp, restartApp } from '../renderApp';
+import { getButton } from '../screenQueries';
 import { pressButton, pressButtons } from '../userActions';
 import { FUTSAL, FUTSAL_KEY, STORAGE_ERROR } from './sampleData';
 
@@ -15,10 +16,15 @@ describe('a failed save', () => {
     return services;
   }
 
-  test('is shown, and the change stays on screen', async () => {
+  test('is reported', async () => {
     await renderWithFailedSave();
 
     expect(screen.getByText(SAVE_FAILURE_NOTICE)).toBeOnTheScreen();
+  });
+
+  test('keeps the change on screen', async () => {
+    await renderWithFailedSave();
+
     expect(screen.getByText('Present: 0 / 4')).toBeOnTheScreen();
   });
 
@@ -79,12 +85,19 @@ describe('Delete all data', () => {
     expect([...storage.textByKey.keys()]).toEqual([FUTSAL_KEY, 'evensides:entitlement']);
   });
 
-  test('returns to the first-run screen with no key left', async () => {
+  test('returns to the first-run screen', async () => {
+    await openDeleteDialog();
+
+    await pressButton('Delete all');
+
+    expect(getButton('Create your first roster')).toBeOnTheScreen();
+  });
+
+  test('removes every key', async () => {
     const { storage } = await openDeleteDialog();
 
     await pressButton('Delete all');
 
-    expect(screen.getByRole('button', { name: 'Create your first roster' })).toBeOnTheScreen();
     expect([...storage.textByKey.keys()]).toEqual([]);
   });
 

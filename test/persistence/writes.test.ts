@@ -34,7 +34,7 @@ describe('a slow write', () => {
     expect(getRosterNames(await loadStore(services))).toEqual(['Second']);
   });
 
-  test('does not bring back a deleted roster', async () => {
+  test('does not recreate a deleted roster', async () => {
     const { actions, textByKey, finishWrites } = await startWithPendingWrite();
 
     actions.deleteRoster('futsal');
@@ -43,7 +43,7 @@ describe('a slow write', () => {
     expect([...textByKey.keys()]).toEqual([]);
   });
 
-  test('brings nothing back after Delete all data', async () => {
+  test('recreates no key after Delete all data', async () => {
     const { actions, textByKey, finishWrites } = await startWithPendingWrite();
     actions.saveRosters([CHESS]);
     actions.updateSettings({ theme: 'dark' });
@@ -97,7 +97,7 @@ describe('a failed write', () => {
     expect(store.getState().hasFailedSave).toBe(true);
   });
 
-  test('does not bring back a deleted roster', async () => {
+  test('does not recreate a deleted roster', async () => {
     const { services, actions } = await startWithFailedWrite();
 
     actions.deleteRoster('futsal');

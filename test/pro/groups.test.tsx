@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGroup, buildMembers, buildRoster, PURCHASED_PRO } from '../builders';
+import { buildGroup, buildMembers, buildRoster } from '../builders';
 import { restartApp } from '../renderApp';
-import { renderSplitSettings } from '../scenarios';
+import { renderSplitSettings, WITH_PRO } from '../scenarios';
 import {
   getAlertTexts,
   getButton,
@@ -13,7 +13,7 @@ import {
 import { openSplitSettings, pressButton, pressButtons, pressCheckbox } from '../userActions';
 
 function renderProSettings(groups = [], members = buildMembers(6)) {
-  return renderSplitSettings(buildRoster(members, { groups }), { entitlement: PURCHASED_PRO });
+  return renderSplitSettings(buildRoster(members, { groups }), WITH_PRO);
 }
 
 describe('the group list', () => {

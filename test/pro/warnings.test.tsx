@@ -1,9 +1,8 @@
-import { buildGroup, buildMember, buildMembers, buildRoster, PURCHASED_PRO } from '../builders';
-import { buildRatedRoster, GK_TAG, renderResult } from '../scenarios';
-import { getAlertTexts, getImageTexts, getTeamSizes } from '../screenQueries';
-import { getResultTeams, pressButton, pressButtons } from '../userActions';
+import { buildGroup, buildMember, buildMembers, buildRoster } from '../builders';
+import { buildRatedRoster, GK_TAG, renderResult, WITH_PRO } from '../scenarios';
+import { getAlertTexts, getImageTexts, getResultTeams, getTeamSizes } from '../screenQueries';
+import { pressButton, pressButtons } from '../userActions';
 
-const WITH_PRO = { entitlement: PURCHASED_PRO };
 const APART_WARNING = 'Some people set to stay apart are on the same team.';
 
 describe('a pair that is both together and apart', () => {
@@ -79,7 +78,7 @@ test('together groups that cannot all be packed get equal sizes and a warning', 
   expect(getAlertTexts()).toEqual(['Some people set to stay together are on different teams.']);
 });
 
-describe('a swap by hand', () => {
+describe('a manual swap', () => {
   const roster = buildRatedRoster({ groups: [buildGroup('apart', ['Abe', 'Sato'])] });
 
   test('adds a warning when it breaks a rule', async () => {

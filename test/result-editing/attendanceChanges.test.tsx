@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGroup, buildMember, buildMembersWithSkills, buildRoster, PURCHASED_PRO } from '../builders';
-import { buildRatedRoster, EVEN_TEAMS, renderResult } from '../scenarios';
+import { buildGroup, buildMember, buildMembersWithSkills, buildRoster } from '../builders';
+import { buildRatedRoster, EVEN_TEAMS, renderResult, WITH_PRO } from '../scenarios';
 import {
   getAlertTexts,
   getCheckbox,
   getCheckboxLabels,
+  getResultTeams,
   getSortedTeams,
   getTeamName,
   queryButton,
 } from '../screenQueries';
-import { enterText, getResultTeams, pressButton, pressButtons, pressCheckbox } from '../userActions';
+import { enterText, pressButton, pressButtons, pressCheckbox } from '../userActions';
 
 async function toggleAttendance(...names) {
   await pressButton('Who is here');
@@ -76,7 +77,7 @@ describe('a late arrival', () => {
     ['apart', ['Mori', 'Sato', 'Ueda']],
   ])('follows a rule to stay %s', async (kind, expectedTeam) => {
     const groups = [buildGroup(kind, ['Abe', 'Ueda'])];
-    await renderResult(buildRatedRoster({ groups }), { entitlement: PURCHASED_PRO });
+    await renderResult(buildRatedRoster({ groups }), WITH_PRO);
 
     await toggleAttendance('Ueda');
 

@@ -7,12 +7,19 @@ import { getAlertTexts, getButton, getHeadingTexts, getHistoryTeams, getImageTex
 import { enterText, finishImageLayout, pressButton, pressButtons, pressCheckbox } from '../userActions';
 
 describe('Confirm', () => {
-  test('reports the save and becomes "Confirmed"', async () => {
+  test('reports the save', async () => {
     await renderResult(buildRatedRoster());
 
     await pressButton('Confirm');
 
     expect(getAlertTexts()).toEqual(['Saved to history']);
+  });
+
+  test('becomes a disabled "Confirmed"', async () => {
+    await renderResult(buildRatedRoster());
+
+    await pressButton('Confirm');
+
     expect(getButton('Confirmed')).toBeDisabled();
   });
 

@@ -6,7 +6,7 @@ test.each([
   ['an untouched split', []],
   ['a Redo', ['Redo']],
   ['a confirmed swap', ['Ito', 'Sato', 'Confirm']],
-])('Back leaves %s without a question', async (_state, buttonNames) => {
+])('Back leaves %s without a dialog', async (_state, buttonNames) => {
   await renderResult(buildRatedRoster());
 
   await pressButtons(...buttonNames, 'Back');
@@ -14,7 +14,7 @@ test.each([
   expect(getHeadingTexts()).toEqual(['Futsal']);
 });
 
-test('Back asks before it drops an unconfirmed swap', async () => {
+test('Back asks before it discards an unconfirmed swap', async () => {
   await renderResult(buildRatedRoster());
 
   await pressButtons('Ito', 'Sato', 'Back');

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildGroup, buildMembersWithSkills, buildRoster, PURCHASED_PRO } from '../builders';
+import { buildGroup, buildMembersWithSkills, buildRoster } from '../builders';
 import { advanceTime } from '../renderApp';
-import { buildRatedRoster, NEXT_BEST_TEAMS, renderResult, renderSplitSettings } from '../scenarios';
-import { getAlertTexts, getButton, getSortedTeams, getTeamName } from '../screenQueries';
-import { getResultTeams, pressButton, pressButtons } from '../userActions';
+import { buildRatedRoster, NEXT_BEST_TEAMS, renderResult, renderSplitSettings, WITH_PRO } from '../scenarios';
+import { getAlertTexts, getButton, getResultTeams, getSortedTeams, getTeamName } from '../screenQueries';
+import { pressButton, pressButtons } from '../userActions';
 
 describe.each([
   ['Split', renderSplitSettings],
@@ -67,7 +67,7 @@ describe('the Redo notice', () => {
 
   test('says when no other split meets the rules', async () => {
     const groups = [buildGroup('together', ['Abe', 'Ito'])];
-    await renderResult(buildRatedRoster({ groups }), { entitlement: PURCHASED_PRO });
+    await renderResult(buildRatedRoster({ groups }), WITH_PRO);
     const firstTeams = getResultTeams();
 
     await pressButton('Redo');
@@ -88,7 +88,7 @@ test('names are in roster order, which does not reveal skill', async () => {
   ]);
 });
 
-describe('swapping by hand', () => {
+describe('a manual swap', () => {
   test('the first tap selects a name', async () => {
     await renderResult(buildRatedRoster());
 

@@ -6,8 +6,8 @@ import { TEAM_COLORS } from '@/theme/colors';
 import { buildMembers, buildRoster } from '../builders';
 import { restartApp } from '../renderApp';
 import { buildRatedRoster, renderResult } from '../scenarios';
-import { getAlertTexts, getButton, getImageTexts } from '../screenQueries';
-import { enterText, getImageView, openResult, pressButton, pressButtons, pressRadio } from '../userActions';
+import { getAlertTexts, getButton, getImageTexts, getImageView } from '../screenQueries';
+import { enterText, openResult, pressButton, pressButtons, pressRadio } from '../userActions';
 
 const HEX_BY_COLOR_NAME = Object.fromEntries(TEAM_COLORS.map(({ name, hex }) => [name, hex]));
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockBackButton } from '../deviceEvents';
-import { buildRatedRoster, GK_TAG, renderPasteSheet, renderRoster } from '../scenarios';
+import { buildRatedRoster, GK_TAG, renderPastePreview, renderRoster } from '../scenarios';
 import { getButton, getHeading, getHeadingTexts } from '../screenQueries';
 import { enterText, pressButton, pressButtons, pressCheckbox, pressRadio } from '../userActions';
 
@@ -12,7 +12,7 @@ async function renderEditedMember() {
 }
 
 describe('closing a sheet', () => {
-  test('asks nothing when nothing changed', async () => {
+  test('shows no dialog when nothing changed', async () => {
     await renderRoster(buildRatedRoster());
 
     await pressButtons('Edit Sato', 'Close');
@@ -53,8 +53,9 @@ describe('closing a sheet', () => {
 
   test("VoiceOver's escape gesture asks too", async () => {
     await renderEditedMember();
+    const [modalLayer] = screen.container.queryAll(({ props }) => props.onAccessibilityEscape !== undefined);
 
-    await fireEvent(getHeading('Edit member'), 'accessibilityEscape');
+    await fireEvent(modalLayer, 'accessibilityEscape');
 
     expect(getHeadingTexts()).toEqual(['Discard changes?']);
   });
@@ -86,7 +87,7 @@ describe('Android Back', () => {
     expect(getHeadingTexts()).toEqual(['Discard changes?']);
   });
 
-  test('cancels the discard question', async () => {
+  test('cancels the discard dialog', async () => {
     const pressBack = mockBackButton();
     await renderEditedMember();
     await pressButton('Close');
@@ -98,8 +99,7 @@ describe('Android Back', () => {
 
   test('returns from a name correction to the pasted list', async () => {
     const pressBack = mockBackButton();
-    await renderPasteSheet();
-    await enterText('List of names', 'Sato');
+    await renderPastePreview('Sato');
     await pressButton('Correct Sato');
 
     await pressBack();

@@ -3,9 +3,9 @@ import { useLocales } from 'expo-localization';
 
 import { buildHistoryEntry, buildMember, buildMembers, buildRoster } from '../builders';
 import { renderApp, restartApp } from '../renderApp';
-import { buildRatedRoster, renderPasteSheet, renderRoster } from '../scenarios';
+import { buildRatedRoster, renderPastePreview, renderRoster } from '../scenarios';
 import { getAlertTexts, getButton, getButtonHint, getHeadingTexts, getRadio } from '../screenQueries';
-import { enterText, pressButton, pressButtons, pressRadio, pressSwitch } from '../userActions';
+import { pressButton, pressButtons, pressRadio, pressSwitch } from '../userActions';
 
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
@@ -106,8 +106,7 @@ describe("users' text stays text", () => {
   });
 
   test('{{count}} in a message that also has a count', async () => {
-    await renderPasteSheet(buildRoster([buildMember('{{count}}'), ...buildMembers(13)]));
-    await enterText('List of names', 'Sato');
+    await renderPastePreview('Sato', buildRoster([buildMember('{{count}}'), ...buildMembers(13)]));
 
     await pressSwitch('Only these people are here today');
 

@@ -115,7 +115,7 @@ describe('editing a member', () => {
 });
 
 describe('attendance', () => {
-  test('unticking a member lowers the counter', async () => {
+  test('marking a member absent lowers the counter', async () => {
     await renderRoster(buildRatedRoster());
 
     await pressCheckbox('Ito is here');
@@ -133,7 +133,7 @@ describe('attendance', () => {
     expect(getCheckboxLabels({ checked: false })).toEqual(['Ito is here', 'Ueda is here']);
   });
 
-  test('"All present" ticks everyone', async () => {
+  test('"All present" marks everyone present', async () => {
     await renderRoster(buildRatedRoster());
 
     await pressButton('All present');
@@ -141,7 +141,7 @@ describe('attendance', () => {
     expect(screen.getByText('Present: 5 / 5')).toBeOnTheScreen();
   });
 
-  test('"Clear all" unticks everyone and deletes nobody', async () => {
+  test('"Clear all" marks everyone absent and deletes nobody', async () => {
     await renderRoster(buildRatedRoster());
 
     await pressButton('Clear all');

@@ -1,13 +1,11 @@
-import { screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 
-import { buildMembers, buildRoster } from '../builders';
 import { renderApp, restartApp } from '../renderApp';
-import { buildRatedRoster, renderSplitSettings } from '../scenarios';
-import { getButton, getHeading, getRadio, getTeamSizes } from '../screenQueries';
-import { enterText, openSplitSettings, pressButton, pressButtons, pressRadio } from '../userActions';
+import { buildRatedRoster } from '../scenarios';
+import { getHeading, getRadio } from '../screenQueries';
+import { enterText, pressButton, pressButtons, pressRadio } from '../userActions';
 
 async function renderSettings(options = {}) {
   const services = await renderApp(options);
@@ -74,50 +72,5 @@ describe('the default split mode', () => {
     await pressButtons('Back', 'Futsal', 'Split teams');
 
     expect(getRadio('Number of teams')).toBeChecked();
-  });
-});
-
-describe('Split settings', () => {
-  test('previews the team sizes', async () => {
-    await renderSplitSettings(buildRoster(buildMembers(34), { splitMode: 'perTeam', splitValue: 4 }));
-
-    expect(screen.getByText('7 teams of 4, 2 of 3')).toBeOnTheScreen();
-  });
-
-  test('"People per team" starts at 5', async () => {
-    await renderSplitSettings(buildRoster(buildMembers(20)));
-
-    await pressRadio('People per team');
-
-    expect(screen.getByText('4 teams of 5')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['Fewer', 2, 'teams'],
-    ['More', 20, 'teams'],
-    ['Fewer', 1, 'perTeam'],
-    ['More', 50, 'perTeam'],
-  ])('disables %s at %i in the mode "%s"', async (buttonName, splitValue, splitMode) => {
-    await renderSplitSettings(buildRatedRoster({ splitMode, splitValue }));
-
-    expect(getButton(buttonName)).toBeDisabled();
-  });
-
-  test('"Make 2 teams" fixes a single team in one tap', async () => {
-    await renderSplitSettings(buildRoster(buildMembers(7), { splitMode: 'perTeam', splitValue: 5 }));
-
-    await pressButtons('Make 2 teams', 'Split');
-
-    expect(getTeamSizes()).toEqual([4, 3]);
-  });
-
-  test('remembers the team count after a restart', async () => {
-    const services = await renderSplitSettings(buildRoster(buildMembers(6)));
-    await pressButton('More');
-
-    await restartApp(services);
-
-    await openSplitSettings();
-    expect(screen.getByText('3 teams of 2')).toBeOnTheScreen();
   });
 });

@@ -17,7 +17,7 @@ test('reports a duplicate by its cleaned name', () => {
   expect(parseNameList('1. Sato\n2. SATO ✅').skippedLines).toEqual([{ text: 'SATO', reason: 'duplicate' }]);
 });
 
-test('keeps a name whose earlier namesake is not coming', () => {
+test('keeps a name whose earlier duplicate is not coming', () => {
   expect(parseNameList('1. Sato ❌\n2. Sato').names).toEqual(['Sato']);
 });
 

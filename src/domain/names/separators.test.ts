@@ -36,6 +36,6 @@ test('does not split a note that an emoji follows', () => {
   expect(parseNameList('Mira (ball and bibs) ✅').names).toEqual(['Mira (ball and bibs)']);
 });
 
-test('keeps the numbers that distinguish namesakes', () => {
+test('keeps the numbers that distinguish equal names', () => {
   expect(parseNameList('Sato (1), Sato (2), Mira').names).toEqual(['Sato (1)', 'Sato (2)', 'Mira']);
 });

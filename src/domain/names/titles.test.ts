@@ -45,7 +45,7 @@ test.each([
   ['a line of names above a numbered list', 'Mira, Jonas, Tariq\n1. Lena\n2. Omar'],
   ['names of which some have a symbol', '佐藤\n○伊藤\n○森\n阿部'],
   ['a name with an arrival time', 'Sunday (19:30) ✅\nMira'],
-  ['names between rules', 'Mira\n-----\nJonas\n-----'],
+  ['names between divider lines', 'Mira\n-----\nJonas\n-----'],
   ['a name above a numbered waiting list', 'Mira\nWaiting list:\n1. Jonas\n2. Tariq'],
 ])('finds no title in %s', (_kind, text) => {
   expect(parseNameList(text).skippedLines.filter(({ reason }) => reason === 'title')).toEqual([]);

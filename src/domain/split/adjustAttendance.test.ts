@@ -59,7 +59,7 @@ describe('a departure', () => {
     expect(transfers).toEqual([{ memberId: 'm1', teamIndex: 1 }]);
   });
 
-  test('is made up by an arrival before any transfer', () => {
+  test('is offset by an arrival before any transfer', () => {
     const adjustment = adjustAttendance(buildRequest([3, 3, 3, 3, 3]), [
       ['m0', 'm1', 'm2'],
       ['m3', 'departed'],

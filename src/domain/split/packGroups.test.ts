@@ -6,7 +6,7 @@ const buildGroups = (sizes) =>
   sizes.map((size, groupIndex) => range(size).map((index) => `g${groupIndex}m${index}`));
 const getTeamSizes = ({ groupsByTeam }) => groupsByTeam.map((groups) => groups.flat().length);
 
-test('spreads groups over the teams when there is room', () => {
+test('spreads groups over the teams that have spare capacity', () => {
   expect(getTeamSizes(packGroups(buildGroups([2, 2, 2]), [6, 6, 6]))).toEqual([2, 2, 2]);
 });
 

@@ -34,22 +34,22 @@ function createRequestArbitrary(maxMemberCount) {
 const checkRequests = (maxMemberCount, assertRequest) =>
   fc.assert(fc.property(createRequestArbitrary(maxMemberCount), assertRequest));
 
-/** Deals the members out in roster order, as a hand edit that ignores every rule might. */
-const dealMembers = ({ members, teamCount }) =>
+/** Assigns the members in roster order, as a manual edit that ignores every rule might. */
+const buildRoundRobinTeams = ({ members, teamCount }) =>
   range(teamCount).map((teamIndex) =>
     members.filter((_member, index) => index % teamCount === teamIndex).map(({ id }) => id),
   );
 
 /** Scores each rule alone, and returns the warning kind and index of those that `teams` does not meet. */
 function listUnmetRules(request, teams) {
-  const listUnmet = (kind, field, scoreKey) =>
+  const listRulesOfKind = (kind, field, scoreKey) =>
     request[field].flatMap((rule, index) =>
       scoreSplit({ ...request, [field]: [rule] }, teams)[scoreKey] > 0 ? [{ kind, index }] : [],
     );
   return [
-    ...listUnmet('togetherUnmet', 'togetherGroups', 'togetherViolationCount'),
-    ...listUnmet('apartUnmet', 'apartGroups', 'apartViolationCount'),
-    ...listUnmet('tagUneven', 'spreadTagIds', 'tagExcess'),
+    ...listRulesOfKind('togetherUnmet', 'togetherGroups', 'togetherViolationCount'),
+    ...listRulesOfKind('apartUnmet', 'apartGroups', 'apartViolationCount'),
+    ...listRulesOfKind('tagUneven', 'spreadTagIds', 'tagExcess'),
   ];
 }
 
@@ -102,7 +102,7 @@ describe('splitTeams', () => {
 describe('Redo', () => {
   test('breaks no rule that the previous teams met', () => {
     checkRequests(16, (request) => {
-      const previousTeams = dealMembers(request);
+      const previousTeams = buildRoundRobinTeams(request);
 
       const { teams } = splitTeams({ ...request, previousTeams });
 
@@ -128,7 +128,7 @@ describe('Redo', () => {
 describe('adjustAttendance', () => {
   test('gives a valid partition from teams of any sizes', () => {
     checkRequests(30, (request) => {
-      const unevenTeams = dealMembers({ ...request, teamCount: 3 }).slice(0, 2);
+      const unevenTeams = buildRoundRobinTeams({ ...request, teamCount: 3 }).slice(0, 2);
       const teams = range(request.teamCount).map((teamIndex) => unevenTeams[teamIndex] ?? ['absent']);
 
       expect(isValidPartition(request, adjustAttendance(request, teams).teams)).toBe(true);
@@ -137,7 +137,7 @@ describe('adjustAttendance', () => {
 
   test('assigns two arrivals as well as exhaustive search', () => {
     checkRequests(30, (request) => {
-      const teams = dealMembers({ ...request, members: request.members.slice(2) });
+      const teams = buildRoundRobinTeams({ ...request, members: request.members.slice(2) });
       const listAdditions = (baseTeams, id) =>
         baseTeams.map((team, teamIndex) => baseTeams.with(teamIndex, [...team, id]));
       const validOptions = listAdditions(teams, 'm0')

@@ -48,13 +48,13 @@ test('keeps the teams when each has one member', () => {
   });
 });
 
-test('meets a rule that a hand swap broke, without calling the larger gap less even', () => {
+test('meets a rule that a manual swap broke, without calling the larger gap less even', () => {
   const request = buildRequest([5, 1, 5, 1], { previousTeams, togetherGroups: [['m0', 'm2']] });
 
   expect(splitTeams(request).warnings).toEqual([]);
 });
 
-test('keeps an apart pair apart after a hand swap put it above a together group', () => {
+test('keeps an apart pair apart after a manual swap put it above a together group', () => {
   const request = buildRequest([3, 3, 3, 3], {
     previousTeams,
     togetherGroups: [['m0', 'm2']],
