@@ -9,8 +9,8 @@ function createMatcher(...patterns: RegExp[]): (text: string) => boolean {
 }
 
 const isComingKeyword = createMatcher(
-  /(?:i['’]?m )?in|yes|ok|coming|going|playing|attending|confirmed|present|available/,
-  /(?:参加|出席)(?:者|予定|予定者|します|です)?|[○◯〇✅✓✔]/,
+  /(?:i['’]?m |count me )?in|yes|ok|coming|going|playing|attending|confirmed|present|available/,
+  /(?:参加|出席)(?:者|予定|予定者|します|です?)?|行きます|[○◯〇✅✓✔]/,
 );
 
 const isWaitingKeyword = createMatcher(
@@ -20,15 +20,25 @@ const isWaitingKeyword = createMatcher(
 );
 
 const isNotComingKeyword = createMatcher(
-  /(?:i['’]?m |dropped )?out|no|absent(?:ees)?|injured|sick|cancell?ed|declined|unavailable|apologies/,
-  /not (?:coming|going|playing|attending|available)|can(?:['’]?t|not) (?:come|play|make it)|drop-?outs/,
-  /(?:欠席|不参加|お?休み|キャンセル|見学)(?:者|します|です)?|欠|(?:行け|参加でき)ません|[×✕✖✗✘❌]/,
+  /(?:i['’]?m |dropped |pulled |count me )?out|no|absent(?:ees)?|injured|sick|cancell?ed|declined|unavailable|apologies/,
+  /away|on (?:holiday|vacation)|not (?:this week|today|tonight)/,
+  /not (?:coming|going|playing|attending|available)|can(?:['’]?t|not) (?:come|play|make it)(?: this week| today| tonight)?|drop-?outs/,
+  /(?:欠席|不参加|お?休み|キャンセル|見学)(?:者|します|です?)?|[病公]?欠|出停|(?:行け|参加でき)ません|[×✕✖✗✘❌]/,
 );
 
 export function getAttendance(text: string): Attendance | undefined {
   if (isComingKeyword(text)) return 'coming';
   if (isWaitingKeyword(text)) return 'waitingList';
   return isNotComingKeyword(text) ? 'notComing' : undefined;
+}
+
+const isCheckedValue = createMatcher(/y|true/);
+const isUncheckedValue = createMatcher(/n|false/);
+
+/** Reads a cell of an attendance column, which can also hold an initial or a spreadsheet's checkbox. */
+export function getCellAttendance(cell: string): Attendance | undefined {
+  if (isCheckedValue(cell)) return 'coming';
+  return isUncheckedValue(cell) ? 'notComing' : getAttendance(cell);
 }
 
 const isGroupKeyword = createMatcher(

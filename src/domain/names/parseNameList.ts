@@ -23,6 +23,7 @@ type NameList = {
 };
 
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+const LOWER_CASE_START = /^\p{Ll}/u;
 
 function readEntry(text: string, lineAttendance: Attendance = 'coming'): NameListEntry {
   const { name, attendance = lineAttendance } = parseReply(text);
@@ -33,12 +34,35 @@ function readEntry(text: string, lineAttendance: Attendance = 'coming'): NameLis
   return { text: name, skipReason: attendance === 'coming' ? null : attendance };
 }
 
+/** Commas separate people, except inside one person's lower-case reply: "Tom - can't come, injured". */
+function splitIntoItems(line: string): string[] {
+  const items = splitAtSeparators(line);
+  const mayBeOneReply = items.length > 1 && items.slice(1).every((item) => LOWER_CASE_START.test(item));
+  if (!mayBeOneReply) return items;
+  const { name, attendance } = parseReply(line);
+  return attendance && splitAtSeparators(name).length === 1 && !LOWER_CASE_START.test(name) ? [line] : items;
+}
+
 function readEntries({ text, skipReason, isTableCell, attendance }: ListLine): NameListEntry[] {
   if (skipReason) return [{ text, skipReason }];
   if (isEmptySlot(text)) return [];
   if (cleanName(text) === '') return [{ text, skipReason: 'noName' }];
-  const items = isTableCell ? [text] : splitAtSeparators(text);
+  const items = isTableCell ? [text] : splitIntoItems(text);
   return items.map((item) => readEntry(item, attendance));
+}
+
+/** A sign-up is cancelled by a later entry that marks the same name as not coming. */
+function markWithdrawals(entries: NameListEntry[]): NameListEntry[] {
+  const getPersonKey = ({ text }: NameListEntry) => getNameKey(removeTrailingNote(text));
+  const withdrawalIndexByKey = new Map<string, number>();
+  entries.forEach((entry, index) => {
+    if (entry.skipReason === 'notComing') withdrawalIndexByKey.set(getPersonKey(entry), index);
+  });
+  if (withdrawalIndexByKey.size === 0) return entries;
+  return entries.map((entry, index) => {
+    const isWithdrawn = !entry.skipReason && index < (withdrawalIndexByKey.get(getPersonKey(entry)) ?? -1);
+    return isWithdrawn ? { text: entry.text, skipReason: 'notComing' } : entry;
+  });
 }
 
 function markDuplicates(entries: NameListEntry[]): NameListEntry[] {
@@ -56,7 +80,7 @@ function markDuplicates(entries: NameListEntry[]): NameListEntry[] {
 export function parseNameList(text: string): NameList {
   const lines = readLines(normalizeChatText(text.replace(LINE_BREAK, '\n')));
   const markedLines = markTitles(markSections(normalizeNumbering(lines)));
-  const entries = markDuplicates(markedLines.flatMap(readEntries));
+  const entries = markDuplicates(markWithdrawals(markedLines.flatMap(readEntries)));
 
   const nameList: NameList = { names: [], skippedLines: [] };
   for (const entry of entries) {

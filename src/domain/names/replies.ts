@@ -13,12 +13,20 @@ const REPLY_PATTERNS = [
   / ([ぁ-ヶ一-鿿]+)$/,
 ];
 
+/** Any clause can hold the answer, as in "sorry, out". */
+function findAttendance(reply: string): Attendance | undefined {
+  return reply
+    .split(/[,、]/)
+    .map((clause) => getAttendance(clause.trim()))
+    .find((attendance) => attendance !== undefined);
+}
+
 /** Reads one person's entry, such as "2. Jonas ❌" or "佐藤（欠席）". `name` is '' when it has none. */
 export function parseReply(text: string): { name: string; attendance?: Attendance } {
   const name = cleanName(text);
   for (const pattern of REPLY_PATTERNS) {
     const reply = pattern.exec(name);
-    const attendance = reply && getAttendance(reply[1].trim());
+    const attendance = reply && findAttendance(reply[1]);
     if (attendance) return { name: cleanName(name.slice(0, reply.index)), attendance };
   }
   return CROSS_MARK.test(text) || STRIKETHROUGH.test(text) ? { name, attendance: 'notComing' } : { name };

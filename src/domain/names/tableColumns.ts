@@ -50,7 +50,7 @@ function findNameColumns(columns: Column[]): Column[] {
   return distinctColumns.filter(({ cells }) => !cells.every((cell) => KANA_ONLY.test(cell)));
 }
 
-function findAttendanceIndex(columns: Column[]): number {
+export function findAttendanceIndex(columns: Column[]): number {
   const replyColumns = columns.filter(({ cells }) =>
     isTrueForMostCells(cells, (cell) => getAttendance(cell) !== undefined),
   );

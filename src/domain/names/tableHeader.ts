@@ -10,7 +10,7 @@ import {
   isRoleKeyword,
 } from './keywords';
 import { removeTrailingNote } from './removeTrailingNote';
-import { getColumns, isNameColumn } from './tableColumns';
+import { findAttendanceIndex, getColumns, isNameColumn } from './tableColumns';
 import { createGridReader, createPersonReader, hasSeveralCells, type RowReader } from './tableRows';
 
 type TableHeader = { rowIndex: number; readRow: RowReader };
@@ -44,7 +44,8 @@ function findNameIndexes(headers: string[]): number[] {
 
 /** A header that repeats, or one such as "Waiting list" above names, starts another list beside the first. */
 function createRowReader(headers: string[], nameIndexes: number[], body: string[][]): RowReader {
-  const listIndexes = getColumns(body)
+  const columns = getColumns(body);
+  const listIndexes = columns
     .filter(({ index, cells }) => {
       const header = headers.at(index) ?? '';
       return (
@@ -53,7 +54,12 @@ function createRowReader(headers: string[], nameIndexes: number[], body: string[
     })
     .map(({ index }) => index);
   if (nameIndexes.length === 1 && listIndexes.length > 1) return createListReader(headers, listIndexes);
-  return createPersonReader(nameIndexes, headers.findIndex(isAttendanceHeader));
+
+  const attendanceIndex = headers.findIndex(isAttendanceHeader);
+  if (attendanceIndex !== -1) return createPersonReader(nameIndexes, attendanceIndex);
+  // A header without letters, such as a date, can head the replies. One such as "Paid" cannot.
+  const unnamedColumns = columns.filter(({ index }) => !headers.at(index));
+  return createPersonReader(nameIndexes, findAttendanceIndex(unnamedColumns));
 }
 
 function createListReader(headers: string[], indexes: number[]): RowReader {

@@ -1,4 +1,4 @@
-import { getAttendance } from './keywords';
+import { getCellAttendance } from './keywords';
 import type { ListLine } from './types';
 
 export type RowReader = (row: string[]) => ListLine[];
@@ -17,7 +17,7 @@ export function createPersonReader(nameIndexes: number[], attendanceIndex: numbe
         .trim(),
       skipReason: null,
       isTableCell: true,
-      attendance: attendanceIndex === -1 ? undefined : getAttendance(row.at(attendanceIndex) ?? ''),
+      attendance: attendanceIndex === -1 ? undefined : getCellAttendance(row.at(attendanceIndex) ?? ''),
     },
   ];
 }

@@ -62,3 +62,15 @@ test('reports the cells of a column that may hold either notes or names', () => 
     { text: 'Sofia', reason: 'noName' },
   ]);
 });
+
+test.each([
+  ['initials', 'Name\tPlaying?\nMira\tY\nJonas\tN'],
+  ['checkboxes', 'Name\tAttending\nMira\tTRUE\nJonas\tFALSE'],
+  ['marks under a date', '名前\t1/12\nMira\t○\nJonas\t×'],
+])('reads attendance from a column of %s', (_kind, text) => {
+  expect(parseNameList(text).names).toEqual(['Mira']);
+});
+
+test('does not read attendance from a yes/no column about something else', () => {
+  expect(parseNameList('Name\tPaid\nMira\tyes\nJonas\tno').names).toEqual(['Mira', 'Jonas']);
+});

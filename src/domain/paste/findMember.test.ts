@@ -1,23 +1,32 @@
 import { buildMember } from '../../../test/builders';
 import { findMember, indexMembersByName } from './findMember';
 
-const memberByNameKey = indexMembersByName(
-  ['Sato', 'Sato (K)', '佐藤', 'Jean'].map((name) => buildMember(name)),
-);
+const findName = (pastedName, memberNames) =>
+  findMember(pastedName, indexMembersByName(memberNames.map((name) => buildMember(name))))?.name;
 
 test.each([
   ['Sato (GK)', 'Sato'],
   ['Sato +1', 'Sato'],
   ['sato - paid', 'Sato'],
   ['佐藤さん（遅刻）', '佐藤'],
+  ['佐藤さん（遅刻）', '佐藤さん'],
+  ['Marco', 'Marco (GK)'],
+  ['O’Neill', "O'Neill - paid"],
+  ['青木陽翔', '青木 陽翔'],
 ])('matches %s to the member %s', (pastedName, expectedName) => {
-  expect(findMember(pastedName, memberByNameKey)?.name).toBe(expectedName);
+  expect(findName(pastedName, ['Ito', expectedName])).toBe(expectedName);
 });
 
-test('prefers a member whose own name has the note', () => {
-  expect(findMember('Sato (K)', memberByNameKey)?.name).toBe('Sato (K)');
+test.each(['Sato', 'Sato (K)'])('prefers the member who is named exactly %s', (pastedName) => {
+  expect(findName(pastedName, ['Sato', 'Sato (K)'])).toBe(pastedName);
 });
 
-test.each(['Sato K', 'Sato 2', 'Jean-Luc'])('matches %s to no member', (pastedName) => {
-  expect(findMember(pastedName, memberByNameKey)).toBeNull();
+test.each([
+  ['Sato K', ['Sato']],
+  ['Sato 2', ['Sato']],
+  ['Jean-Luc', ['Jean']],
+  ['Sato (T)', ['Sato (K)']],
+  ['Sato', ['Sato (K)', 'Sato (T)']],
+])('matches %s to none of %j', (pastedName, memberNames) => {
+  expect(findName(pastedName, memberNames)).toBeUndefined();
 });

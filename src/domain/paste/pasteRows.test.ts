@@ -27,7 +27,7 @@ test('rows list new names, then members, then skipped lines', () => {
   ]);
 });
 
-test.each(['ＳＡＴＯ', 'Sato (GK)', `Sato ${LONG_NOTE}`])('"%s" selects the member Sato', (text) => {
+test.each(['ＳＡＴＯ', 'Sato (GK)'])('"%s" selects the member Sato', (text) => {
   expect(previewPaste(text)).toMatchObject([{ member: sato, isSelected: true }]);
 });
 
@@ -45,6 +45,10 @@ test('a member with a long note under a "Not coming" heading is not selected', (
 
 test('a name that signed up and then withdrew shows the withdrawal', () => {
   expect(previewPaste('Sato\nIto\nNot coming:\nSato').at(-1)?.skipReason).toBe('notComing');
+});
+
+test('a member with an overlong note is matched but not selected', () => {
+  expect(previewPaste(`Sato ${LONG_NOTE}`)).toMatchObject([{ member: sato, isSelected: false }]);
 });
 
 test('a second line that refers to the same member is a duplicate', () => {

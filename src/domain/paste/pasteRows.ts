@@ -29,16 +29,14 @@ export function isPasteTooLong(text: string): boolean {
 
 /** Parses `text` into rows: new names first, then existing members, then skipped lines. */
 export function createPasteRows(text: string, members: Member[]): PasteRow[] {
-  const memberByNameKey = indexMembersByName(members);
+  const memberIndex = indexMembersByName(members);
   const occurrenceCountByName = new Map<string, number>();
 
   function createRow(name: string, skipReason: SkipReason | null): PasteRow {
     const occurrenceCount = (occurrenceCountByName.get(name) ?? 0) + 1;
     occurrenceCountByName.set(name, occurrenceCount);
-    const member = findMember(name, memberByNameKey);
-    // A member's name can exceed the length limit only through its note, which is not stored.
-    const isSelected = skipReason === null || (skipReason === 'tooLong' && member !== null);
-    return { id: `${occurrenceCount}:${name}`, name, member, skipReason, isSelected };
+    const member = findMember(name, memberIndex);
+    return { id: `${occurrenceCount}:${name}`, name, member, skipReason, isSelected: skipReason === null };
   }
 
   const { names, skippedLines } = parseNameList(text);
@@ -62,7 +60,7 @@ export function applyPasteEdits(
   editByRowId: ReadonlyMap<string, PasteRowEdit>,
   members: Member[],
 ): PasteRow[] {
-  const memberByNameKey = indexMembersByName(members);
+  const memberByNameKey = indexMembersByName(members).byNameKey;
   const selectedNameKeys = new Set<string>();
 
   function applyEdit(row: PasteRow): PasteRow {
@@ -78,7 +76,7 @@ export function applyPasteEdits(
     const storedName = row.member?.name ?? row.name;
     if (exceedsLength(storedName, MAX_NAME_LENGTH))
       return { ...row, skipReason: 'tooLong', isSelected: false };
-    // An unselected "not coming" keeps its reason, also when the same name signed up earlier.
+    // A skipped row keeps its reason, also when an earlier row has the same name.
     if (!row.isSelected && row.skipReason !== null && !requiresCorrection(row)) return row;
     const nameKey = getNameKey(storedName);
     if (selectedNameKeys.has(nameKey)) return { ...row, skipReason: 'duplicate', isSelected: false };
