@@ -38,7 +38,7 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       transform: { '\\.(mjs|js|ts)$': 'babel-jest' },
     },
-    createUiProject('ios'),
+    { ...createUiProject('ios'), testPathIgnorePatterns: ['/node_modules/', '\\.android\\.test\\.tsx$'] },
     createUiProject('android'),
   ],
 };

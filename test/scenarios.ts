@@ -68,3 +68,9 @@ export async function renderPastePreview(text: string, roster = buildRoster()) {
   await enterText('List of names', text);
   return services;
 }
+
+export async function renderEditedMember() {
+  await renderRoster(buildRatedRoster());
+  await pressButton('Edit Sato');
+  await enterText('Name', 'Sato K');
+}

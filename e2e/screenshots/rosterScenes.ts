@@ -40,7 +40,7 @@ export const ROSTER_SCENES: Record<string, Scene> = {
   'home-delete': { rosters, steps: [swipeClassRow, pressDelete] },
   'home-rename': { rosters, steps: [swipeClassRow, pressButton((t) => t('common.rename'))] },
   'home-new-error': {
-    steps: [pressButton((t) => t('rosters.createFirst')), pressButton((t) => t('rosters.create'))],
+    steps: [pressButton((t) => t('rosters.createFirst')), enterText('The Wednesday Evening Walking Club')],
   },
 
   'roster-empty': createRosterScene(EMPTY),

@@ -38,6 +38,8 @@ type Props = {
   isDisabled?: boolean;
   /** Replaces the icon with a spinner and ignores presses. */
   isBusy?: boolean;
+  /** See `Touchable`. */
+  ignoresSecondTap?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -50,6 +52,7 @@ export function Button({
   isLarge = variant === 'primary',
   isDisabled = false,
   isBusy = false,
+  ignoresSecondTap,
   accessibilityLabel = label,
   style,
 }: Props) {
@@ -61,7 +64,8 @@ export function Button({
       label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
+      ignoresSecondTap={ignoresSecondTap}
       style={[
         styles.button,
         isLarge && styles.largeButton,

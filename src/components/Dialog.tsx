@@ -51,6 +51,7 @@ export function Dialog({ title, message, confirmation, onClose }: DialogContent 
             <Button
               variant={confirmation.isSafe ? 'tonal' : 'danger'}
               label={confirmation.label}
+              ignoresSecondTap
               onPress={handleConfirm}
               style={layout.fill}
             />

@@ -25,7 +25,7 @@ export function IconButton({ icon, label, onPress, size = 22, color, isDisabled,
       label={label}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isDisabled && styles.disabled, style]}
     >
       {isBusy ? <Spinner /> : <Icon name={icon} size={size} color={color} />}

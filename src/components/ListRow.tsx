@@ -21,8 +21,16 @@ type Props = Partial<Omit<ComponentProps<typeof Touchable>, 'style' | 'children'
   isBusy?: boolean;
 };
 
-export function ListRow({ title, titleColor, caption, icon, trailing, isBusy, ...touchableProps }: Props) {
-  const isPressable = touchableProps.onPress !== undefined;
+export function ListRow({
+  title,
+  titleColor,
+  caption,
+  icon,
+  trailing,
+  isBusy,
+  onPress,
+  ...touchableProps
+}: Props) {
   const indicator = isBusy ? <Spinner /> : <Icon name="chevron-right" size={18} />;
   const content = (
     <>
@@ -37,17 +45,18 @@ export function ListRow({ title, titleColor, caption, icon, trailing, isBusy, ..
           </Text>
         )}
       </View>
-      {trailing ?? (isPressable && indicator)}
+      {trailing ?? (onPress && indicator)}
     </>
   );
 
-  if (!isPressable) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
       role="button"
       label={title}
       accessibilityHint={caption}
       aria-busy={isBusy}
+      onPress={onPress}
       style={styles.row}
       {...touchableProps}
     >

@@ -1,5 +1,13 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useAppTheme } from '@/theme/theme';
 
@@ -14,6 +22,7 @@ export function ModalLayer({ onDismiss, style, children }: Props) {
   });
   // Android calls the newest listener first, so subscribing once on mount gives Back to the top layer.
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);

@@ -26,6 +26,7 @@ export function SaveButtons({ saveLabel, isSaveDisabled, onSave, onDelete }: Pro
         variant="primary"
         label={saveLabel ?? t('common.save')}
         isDisabled={isSaveDisabled}
+        ignoresSecondTap
         onPress={onSave}
         style={layout.fill}
       />

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import { useRef, useState } from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 
 /** An animation frame callback runs before its frame is drawn, so a timeout follows it. */
 export function waitForNextFrame(): Promise<void> {

@@ -147,6 +147,7 @@ export const en = {
     willUntick: 'Will untick: {{names}}',
     willUntickMore: 'Will untick: {{names}} and {{count}} more',
     willUntickNobody: 'Nobody will be unticked.',
+    nobodyComing: 'Nobody in this list is coming. Paste the people who are, or tick them below.',
     showAll: 'Show all',
     add: 'Add {{count}}',
     addAndTakeAttendance: 'Add {{count}} and take attendance',
@@ -287,6 +288,7 @@ export const en = {
     title: 'History',
     emptyTitle: 'No splits yet',
     emptyMessage: 'Split your teams and tap Confirm. They will be kept here, ready to share again.',
+    reopen: 'Open the latest teams',
     delete: 'Delete split',
     deleteTitle: 'Delete this split?',
     deleteMessage: 'It will no longer count as a recent pairing. This cannot be undone.',
@@ -351,7 +353,8 @@ export const en = {
     unreadable: 'Some saved data could not be read. It has been left as it is.',
     stillUnreadable: 'It still cannot be read. An app update or a backup may bring it back.',
     discardTitle: 'Discard unreadable data?',
-    discardMessage: 'Only the data that could not be read will be deleted. This cannot be undone.',
+    discardMessage:
+      'Only the data that could not be read will be deleted. If the app has a safety copy of a roster, it offers that next.',
     deleteFailed: 'Some data could not be deleted. Please try again.',
   },
   snapshot: {

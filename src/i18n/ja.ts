@@ -90,7 +90,7 @@ export const ja: Translation = {
     allPresent: '全員出席',
     clearAll: 'すべて解除',
     add: '追加',
-    rate: '評価',
+    rate: '実力',
     splitTeams: 'チーム分け',
     tooFewPresent: '2人以上にチェックを入れてください。',
     emptyTitle: 'メンバーを追加しよう',
@@ -143,6 +143,7 @@ export const ja: Translation = {
     willUntick: '欠席になる人：{{names}}',
     willUntickMore: '欠席になる人：{{names}} ほか{{count}}人',
     willUntickNobody: '欠席に変わる人はいません。',
+    nobodyComing: 'このリストに出席者がいません。出席者を貼り付けるか、下でチェックしてください。',
     showAll: 'すべて表示',
     add: '{{count}}人を追加',
     addAndTakeAttendance: '{{count}}人を追加して出欠を更新',
@@ -170,7 +171,7 @@ export const ja: Translation = {
     pair: '{{first}}と{{second}}',
     spreadTagsHint: '選んだタグの人を、各チームに均等に振り分けます。',
     noTags: 'タグがありません',
-    noTagsHint: 'タグを作成し、名簿の「評価」からメンバーに付けてください。',
+    noTagsHint: 'タグを作成し、名簿の「実力」からメンバーに付けてください。',
   },
   groups: {
     apartHint: '同じグループの人を別々のチームに分けます。',
@@ -202,7 +203,7 @@ export const ja: Translation = {
   },
   unlock: {
     headline: '広告1本で',
-    headlineAccent: 'Proが24時間',
+    headlineAccent: 'Proが24時間無料',
     message: '料金はかかりません。広告はここだけです。',
     watchAd: '広告を見る',
     loadingAd: '広告を読み込み中…',
@@ -221,7 +222,7 @@ export const ja: Translation = {
     },
   },
   result: {
-    title: 'チーム分け',
+    title: '結果',
     redo: 'やり直す',
     confirm: '確定',
     confirmed: '確定済み',
@@ -281,6 +282,7 @@ export const ja: Translation = {
     title: '履歴',
     emptyTitle: '履歴はまだありません',
     emptyMessage: 'チーム分けの結果を確定するとここに残り、あとから共有できます。',
+    reopen: '最新のチームを開く',
     delete: '履歴を削除',
     deleteTitle: 'この履歴を削除しますか？',
     deleteMessage: '最近の組み合わせとしても参照されなくなります。この操作は取り消せません。',
@@ -328,7 +330,7 @@ export const ja: Translation = {
     replaceWarning: 'この端末の名簿は上書きされます',
     choices: { keepExisting: 'そのまま', replace: '上書き', keepBoth: '両方残す' },
     restore: '{{rosters}}を復元',
-    nothingToRestore: '復元する名簿がありません',
+    nothingToRestore: '変更はありません',
     restored: '{{rosters}}を復元しました',
     error: {
       oversized: 'ファイルが{{limit}}MBを超えています。データは変更されていません。',
@@ -347,7 +349,8 @@ export const ja: Translation = {
     unreadable: '保存データの一部を読み込めませんでした。データはそのまま残しています。',
     stillUnreadable: '読み込めませんでした。アプリの更新や、バックアップからの復元をお試しください。',
     discardTitle: '読み込めないデータを破棄しますか？',
-    discardMessage: '読み込めなかったデータだけを削除します。この操作は取り消せません。',
+    discardMessage:
+      '読み込めなかったデータだけを削除します。名簿の自動バックアップがあれば、このあと復元できます。',
     deleteFailed: '一部のデータを削除できませんでした。もう一度お試しください。',
   },
   snapshot: {

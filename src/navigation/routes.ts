@@ -15,7 +15,7 @@ export type RouteParams = {
 
   RosterNameSheet: { rosterId?: string };
   MemberSheet: { rosterId: string; memberId?: string };
-  TagSheet: { rosterId: string; tagId?: string };
+  TagSheet: { rosterId: string; tagId?: string; spreadsNewTag?: boolean };
   PasteSheet: { rosterId: string };
   SplitSettingsSheet: { rosterId: string };
   GroupListSheet: { rosterId: string; kind: GroupKind };

@@ -1,9 +1,10 @@
 import { createHistoryTeams, deleteHistoryEntry, saveHistoryEntry } from '@/domain/roster/history';
 import { setAttendance } from '@/domain/roster/members';
-import type { Roster } from '@/domain/roster/types';
+import type { HistoryEntry, Roster } from '@/domain/roster/types';
 import {
   applyAttendance,
   hasAttendanceChanged,
+  reopenEntry,
   type Revision,
   type SplitParameters,
   splitRoster,
@@ -38,6 +39,10 @@ export function createSplitActions(
 
   function startSplit(rosterId: string): void {
     setState({ revisions: [splitRoster(getRoster(rosterId), prepareSplit(rosterId))] });
+  }
+
+  function reopenSplit(rosterId: string, entry: HistoryEntry): void {
+    setState({ revisions: [reopenEntry(getRoster(rosterId), entry, getState().isProActive)] });
   }
 
   function redoSplit(rosterId: string): void {
@@ -96,6 +101,7 @@ export function createSplitActions(
 
   return {
     startSplit,
+    reopenSplit,
     redoSplit,
     swapTeamMembers,
     syncTeamAttendance,

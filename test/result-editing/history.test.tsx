@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildHistoryEntry, buildMembers, buildRoster } from '../builders';
-import { restartApp } from '../renderApp';
+import { advanceTime, restartApp } from '../renderApp';
 import { buildRatedRoster, EVEN_TEAMS, NEXT_BEST_TEAMS, renderResult, renderRoster } from '../scenarios';
 import { getAlertTexts, getButton, getHeadingTexts, getHistoryTeams, getImageTexts } from '../screenQueries';
 import { enterText, finishImageLayout, pressButton, pressButtons, pressCheckbox } from '../userActions';
@@ -124,6 +124,7 @@ describe('History', () => {
   test('deletes only the chosen split', async () => {
     await renderHistory([newerEntry, olderEntry]);
     await fireEvent.press(screen.getAllByRole('button', { name: 'Delete split' })[1]);
+    await advanceTime();
 
     await pressButton('Delete');
 

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildMembers, buildRoster } from '../builders';
 import { restartApp } from '../renderApp';
 import { buildRatedRoster, renderSplitSettings } from '../scenarios';
-import { getButton, getTeamSizes } from '../screenQueries';
-import { openSplitSettings, pressButton, pressButtons, pressRadio } from '../userActions';
+import { getButton, getCheckbox, getTeamSizes } from '../screenQueries';
+import { enterText, openSplitSettings, pressButton, pressButtons, pressRadio } from '../userActions';
 
 describe('Split settings', () => {
   test('previews the team sizes', async () => {
@@ -19,6 +19,25 @@ describe('Split settings', () => {
     await pressRadio('People per team');
 
     expect(screen.getByText('4 teams of 5')).toBeOnTheScreen();
+  });
+
+  test('keeps the number of teams after a look at the other mode', async () => {
+    await renderSplitSettings(buildRoster(buildMembers(20), { splitValue: 10 }));
+
+    await pressRadio('People per team');
+    await pressRadio('Number of teams');
+
+    expect(screen.getByText('10 teams of 2')).toBeOnTheScreen();
+  });
+
+  test('spreads a tag that is created under "Tags to spread"', async () => {
+    await renderSplitSettings(buildRatedRoster(), { entitlement: { purchasedPro: true } });
+    await pressButtons('Tags to spread', 'New tag');
+    await enterText('Tag name', 'GK');
+
+    await pressButton('Save');
+
+    expect(getCheckbox('GK')).toBeChecked();
   });
 
   test.each([

@@ -1,3 +1,5 @@
+import { xor } from 'es-toolkit';
+
 import { getGroupMemberIds } from '@/domain/roster/groups';
 import { getPresentMembers } from '@/domain/roster/members';
 import { omitRecord } from '@/domain/roster/records';
@@ -8,6 +10,10 @@ const RECENT_SPLIT_COUNT = 3;
 
 export function updateSplitOptions(roster: Roster, changes: Partial<SplitOptions>): Roster {
   return { ...roster, splitOptions: { ...roster.splitOptions, ...changes } };
+}
+
+export function toggleSpreadTag(roster: Roster, tagId: string): Roster {
+  return updateSplitOptions(roster, { spreadTagIds: xor(roster.splitOptions.spreadTagIds, [tagId]) });
 }
 
 export function hasProRules({ groups, splitOptions }: Roster): boolean {

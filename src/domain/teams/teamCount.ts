@@ -7,9 +7,13 @@ export const SPLIT_VALUE_RANGES = {
   perTeam: { min: 1, max: 50, defaultValue: 5 },
 };
 
-export function setSplitMode(roster: Roster, splitMode: SplitMode): Roster {
+export function setSplitMode(
+  roster: Roster,
+  splitMode: SplitMode,
+  splitValue = SPLIT_VALUE_RANGES[splitMode].defaultValue,
+): Roster {
   if (splitMode === roster.splitMode) return roster;
-  return { ...roster, splitMode, splitValue: SPLIT_VALUE_RANGES[splitMode].defaultValue };
+  return { ...roster, splitMode, splitValue };
 }
 
 export function getTeamCount({ splitMode, splitValue }: Roster, presentCount: number): number {

@@ -40,7 +40,7 @@ export function BackupScreen() {
                 title={t('backup.pick')}
                 caption={t('backup.pickCaption')}
                 isBusy={isPicking}
-                onPress={() => pickFile()}
+                onPress={pickFile}
               />
             </Panel>
             {pickResult?.error && (

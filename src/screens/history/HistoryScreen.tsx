@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { useDialog } from '@/components/DialogHost';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -8,20 +10,22 @@ import { TitleBar } from '@/components/TitleBar';
 import { showToast } from '@/components/Toast';
 import { deleteHistoryEntry } from '@/domain/roster/history';
 import { getHistoryDisplayTeams } from '@/domain/teams/displayTeams';
+import { canReopenEntry } from '@/domain/teams/revisions';
 import { useRosterEditor } from '@/hooks/useRosterEditor';
 import { useTeamSharing } from '@/hooks/useTeamSharing';
 import type { RouteProps } from '@/navigation/routes';
-import { useRoster } from '@/store/hooks';
+import { useActions, useRoster } from '@/store/hooks';
 import { layout, SPACING } from '@/theme/metrics';
 
 import { EntryHeader } from './EntryHeader';
 import { HistoryTeamRow } from './HistoryTeamRow';
 
-export function HistoryScreen({ route }: RouteProps<'History'>) {
+export function HistoryScreen({ navigation, route }: RouteProps<'History'>) {
   const { rosterId } = route.params;
   const { t } = useTranslation();
   const roster = useRoster(rosterId);
   const editRoster = useRosterEditor(rosterId);
+  const { reopenSplit } = useActions();
   const showDialog = useDialog();
   const { shareText, shareImage, imageTimestamp, imageView } = useTeamSharing();
   const sections = roster.history.map((entry) => ({
@@ -43,10 +47,24 @@ export function HistoryScreen({ route }: RouteProps<'History'>) {
     });
   }
 
+  const [openedAtMs] = useState(Date.now);
+  const latestEntry = roster.history.at(0);
+  const footer = latestEntry && canReopenEntry(roster, latestEntry, openedAtMs) && (
+    <Button
+      variant="primary"
+      icon="users"
+      label={t('history.reopen')}
+      onPress={() => {
+        reopenSplit(rosterId, latestEntry);
+        navigation.replace('Result', { rosterId });
+      }}
+    />
+  );
+
   return (
     <>
       {imageView}
-      <Screen header={<TitleBar title={t('history.title')} />}>
+      <Screen header={<TitleBar title={t('history.title')} />} footer={footer}>
         {sections.length === 0 ? (
           <EmptyState title={t('history.emptyTitle')} message={t('history.emptyMessage')} />
         ) : (

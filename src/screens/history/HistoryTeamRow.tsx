@@ -9,12 +9,17 @@ import { useFormatters } from '@/i18n/useFormatters';
 import { TEAM_COLORS } from '@/theme/colors';
 import { layout, SPACING } from '@/theme/metrics';
 
+/** Uses no-break spaces and word joiners, so that a line breaks between names and not inside one. */
+function preventLineBreaks(name: string): string {
+  return name.replaceAll(' ', '\u00a0').replace(/[ぁ-ヶー一-鿿](?=.)/g, '$&\u2060');
+}
+
 export function HistoryTeamRow({ team }: { team: DisplayTeam }) {
   const { formatList, formatTeamName } = useFormatters();
-  const memberNames = formatList(team.members.map((member) => member.name));
+  const memberNames = team.members.map((member) => member.name);
   return (
     <PanelRow isFirst={false}>
-      <View accessible aria-label={`${formatTeamName(team)}: ${memberNames}`} style={styles.row}>
+      <View accessible aria-label={`${formatTeamName(team)}: ${formatList(memberNames)}`} style={styles.row}>
         <View style={[styles.swatch, { backgroundColor: TEAM_COLORS[team.colorIndex].hex }]}>
           {team.name === null ? (
             <Text variant="rowTitle" color="onTeamColor">
@@ -26,7 +31,7 @@ export function HistoryTeamRow({ team }: { team: DisplayTeam }) {
         </View>
         <View style={layout.fill}>
           {team.name !== null && <Text variant="rowTitle">{team.name}</Text>}
-          <Text>{memberNames}</Text>
+          <Text>{formatList(memberNames.map(preventLineBreaks))}</Text>
         </View>
       </View>
     </PanelRow>

@@ -28,9 +28,14 @@ function UnlistedNotice({ unlistedNames }: { unlistedNames: string[] }) {
   );
 }
 
-type Props = { isOn: boolean; onChange: (isOn: boolean) => void; unlistedNames: string[] };
+type Props = {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  hasSelection: boolean;
+  unlistedNames: string[];
+};
 
-export function AttendanceOption({ isOn, onChange, unlistedNames }: Props) {
+export function AttendanceOption({ isOn, onChange, hasSelection, unlistedNames }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -42,7 +47,8 @@ export function AttendanceOption({ isOn, onChange, unlistedNames }: Props) {
           onChange={onChange}
         />
       </Panel>
-      {isOn && <UnlistedNotice unlistedNames={unlistedNames} />}
+      {isOn && !hasSelection && <Callout severity="warning" message={t('paste.nobodyComing')} />}
+      {isOn && hasSelection && <UnlistedNotice unlistedNames={unlistedNames} />}
     </>
   );
 }

@@ -56,6 +56,7 @@ export function PasteSheet({ navigation, route }: RouteProps<'PasteSheet'>) {
         <AttendanceOption
           isOn={takesAttendance}
           onChange={setTakesAttendance}
+          hasSelection={newCount + listedMemberCount > 0}
           unlistedNames={getUnlistedNames(roster, summary)}
         />
       )}

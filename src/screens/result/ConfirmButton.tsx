@@ -40,6 +40,7 @@ export function ConfirmButton({ rosterId, isConfirmed }: { rosterId: string; isC
       icon={isConfirmed ? 'check-circle' : 'check'}
       label={isConfirmed ? t('result.confirmed') : t('result.confirm')}
       isDisabled={isConfirmed}
+      ignoresSecondTap
       onPress={handlePress}
       style={layout.fill}
     />

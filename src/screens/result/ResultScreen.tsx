@@ -101,6 +101,7 @@ export function ResultScreen({ navigation, route }: RouteProps<'Result'>) {
           icon="refresh-cw"
           label={t('result.redo')}
           isBusy={isRedoing}
+          ignoresSecondTap
           onPress={runRedo}
           style={layout.fill}
         />

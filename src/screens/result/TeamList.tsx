@@ -33,9 +33,10 @@ export function TeamList({ revision, teams, notices, onSwap, onEditTeam }: Props
   const { device } = useServices();
   const listRef = useRef<ComponentRef<typeof FlatList<CardSegment>>>(null);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const [noticesHeight, setNoticesHeight] = useState(0);
   const [lastSelection, setLastSelection] = useState<Selection | null>(null);
   const selection = lastSelection?.revision === revision ? lastSelection : null;
-  const nameLayout = getNameLayout(teams, viewport);
+  const nameLayout = getNameLayout(teams, { width: viewport.width, height: viewport.height - noticesHeight });
 
   const announcement = t('result.updated', { summary: formatSplitSize(teams) });
   useEffect(() => {
@@ -80,7 +81,9 @@ export function TeamList({ revision, teams, notices, onSwap, onEditTeam }: Props
         initialNumToRender={ANIMATED_CARD_COUNT}
         windowSize={5}
         contentContainerStyle={layout.page}
-        ListHeaderComponent={notices}
+        ListHeaderComponent={
+          <View onLayout={({ nativeEvent }) => setNoticesHeight(nativeEvent.layout.height)}>{notices}</View>
+        }
         ListFooterComponent={
           <Text variant="caption" color="onSurfaceVariant" isCentered>
             {t('result.swapHint')}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -6,6 +7,7 @@ import { SplitModeControl } from '@/components/SplitModeControl';
 import { Stepper } from '@/components/Stepper';
 import { useBusyAction } from '@/components/useBusyAction';
 import { getPresentMembers } from '@/domain/roster/members';
+import type { SplitMode } from '@/domain/roster/types';
 import { getTeamCount, getTeamSizes, setSplitMode, SPLIT_VALUE_RANGES } from '@/domain/teams/teamCount';
 import { validateSplit } from '@/domain/teams/validateSplit';
 import { useRosterEditor } from '@/hooks/useRosterEditor';
@@ -26,6 +28,7 @@ export function SplitSettingsSheet({ navigation, route }: RouteProps<'SplitSetti
   const roster = useRoster(rosterId);
   const editRoster = useRosterEditor(rosterId);
   const isProActive = useSelector((state) => state.isProActive);
+  const [otherModeValue, setOtherModeValue] = useState<number>();
 
   const presentCount = getPresentMembers(roster).length;
   const splitError = validateSplit(roster, isProActive);
@@ -33,6 +36,12 @@ export function SplitSettingsSheet({ navigation, route }: RouteProps<'SplitSetti
   const sizeLabels = getTeamSizes(presentCount, getTeamCount(roster, presentCount)).map((teamSize, index) =>
     index === 0 ? t('splitSettings.sizes', teamSize) : t('splitSettings.moreSizes', teamSize),
   );
+
+  function selectSplitMode(splitMode: SplitMode) {
+    if (splitMode === roster.splitMode) return;
+    editRoster((current) => setSplitMode(current, splitMode, otherModeValue));
+    setOtherModeValue(roster.splitValue);
+  }
 
   const [isSplitting, runSplit] = useBusyAction(() => {
     startSplit(rosterId);
@@ -58,10 +67,7 @@ export function SplitSettingsSheet({ navigation, route }: RouteProps<'SplitSetti
       <SheetBody>
         {/* The sheet grows upwards, so a notice above the stepper does not move it under the finger. */}
         {splitError && <SplitErrorNotice roster={roster} error={splitError} />}
-        <SplitModeControl
-          splitMode={roster.splitMode}
-          onChange={(splitMode) => editRoster((current) => setSplitMode(current, splitMode))}
-        />
+        <SplitModeControl splitMode={roster.splitMode} onChange={selectSplitMode} />
         <Stepper
           value={roster.splitValue}
           min={min}

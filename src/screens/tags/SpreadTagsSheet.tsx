@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -8,7 +7,7 @@ import { Panel } from '@/components/Panel';
 import { Sheet, SheetBody } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { countTaggedMembers } from '@/domain/roster/tags';
-import { updateSplitOptions } from '@/domain/teams/splitCriteria';
+import { toggleSpreadTag } from '@/domain/teams/splitCriteria';
 import { useRosterEditor } from '@/hooks/useRosterEditor';
 import type { RouteProps } from '@/navigation/routes';
 import { useRoster } from '@/store/hooks';
@@ -19,10 +18,6 @@ export function SpreadTagsSheet({ navigation, route }: RouteProps<'SpreadTagsShe
   const roster = useRoster(rosterId);
   const editRoster = useRosterEditor(rosterId);
   const { spreadTagIds } = roster.splitOptions;
-
-  function toggleTag(tagId: string) {
-    editRoster((current) => updateSplitOptions(current, { spreadTagIds: xor(spreadTagIds, [tagId]) }));
-  }
 
   return (
     <Sheet
@@ -41,14 +36,14 @@ export function SpreadTagsSheet({ navigation, route }: RouteProps<'SpreadTagsShe
               label={tag.label}
               note={t('count.members', { count: countTaggedMembers(roster, tag.id) })}
               isChecked={spreadTagIds.includes(tag.id)}
-              onToggle={() => toggleTag(tag.id)}
+              onToggle={() => editRoster((current) => toggleSpreadTag(current, tag.id))}
             />
           ))}
         </Panel>
         <Button
           icon="plus"
           label={t('tags.new')}
-          onPress={() => navigation.navigate('TagSheet', { rosterId })}
+          onPress={() => navigation.navigate('TagSheet', { rosterId, spreadsNewTag: true })}
         />
       </SheetBody>
     </Sheet>

@@ -5,6 +5,7 @@ import { MAX_TAG_LENGTH } from '@/domain/limits';
 import { omitRecord } from '@/domain/roster/records';
 import { deleteTag, saveTag } from '@/domain/roster/tags';
 import type { Tag } from '@/domain/roster/types';
+import { toggleSpreadTag } from '@/domain/teams/splitCriteria';
 import { useDeleteConfirmation } from '@/hooks/useDeleteConfirmation';
 import { useRosterEditor } from '@/hooks/useRosterEditor';
 import type { RouteProps } from '@/navigation/routes';
@@ -12,7 +13,7 @@ import { useServices } from '@/services/ServicesContext';
 import { useRoster } from '@/store/hooks';
 
 export function TagSheet({ navigation, route }: RouteProps<'TagSheet'>) {
-  const { rosterId, tagId } = route.params;
+  const { rosterId, tagId, spreadsNewTag } = route.params;
   const { t } = useTranslation();
   const { random } = useServices();
   const { tags } = useRoster(rosterId);
@@ -21,8 +22,11 @@ export function TagSheet({ navigation, route }: RouteProps<'TagSheet'>) {
   const tag = tags.find(({ id }) => id === tagId);
 
   function saveLabel(label: string) {
-    if (editRoster((roster) => saveTag(roster, { id: tagId ?? random.createId(), label })))
-      navigation.goBack();
+    const id = tagId ?? random.createId();
+    const isSaved = editRoster((roster) =>
+      saveTag(spreadsNewTag ? toggleSpreadTag(roster, id) : roster, { id, label }),
+    );
+    if (isSaved) navigation.goBack();
   }
 
   function requestDelete({ id, label }: Tag) {
