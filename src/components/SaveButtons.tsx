@@ -26,7 +26,6 @@ export function SaveButtons({ saveLabel, isSaveDisabled, onSave, onDelete }: Pro
         variant="primary"
         label={saveLabel ?? t('common.save')}
         isDisabled={isSaveDisabled}
-        ignoresSecondTap
         onPress={onSave}
         style={layout.fill}
       />
