@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { AppState, BackHandler } from 'react-native';
 
+import { createDeferred } from './createDeferred';
 import { advanceTime } from './renderApp';
 
 /** Returns the live set of the listeners that are added to `emitter` from now on. */
@@ -36,7 +37,7 @@ export function mockAppState() {
 
 /** Leaves the next call of `serviceMock` pending, and returns the function that resolves it. */
 export function deferNextCall(serviceMock: jest.Mock) {
-  const { promise, resolve } = Promise.withResolvers();
+  const { promise, resolve } = createDeferred();
   serviceMock.mockReturnValueOnce(promise);
   return async function resolveCall(value?: unknown) {
     await act(() => resolve(value));

@@ -2,6 +2,7 @@ import { serializeBackup } from '@/storage/backup';
 import { ENTITLEMENT_KEY } from '@/storage/keys';
 import { createAppStore } from '@/store/createAppStore';
 
+import { createDeferred } from '../createDeferred';
 import { createTestServices } from '../testServices';
 import { CHESS, FUTSAL, FUTSAL_KEY, STORAGE_ERROR } from './sampleData';
 import { blockNextRead, failNextRead, flushMicrotasks, getRosterNames, loadStore } from './storeHelpers';
@@ -93,7 +94,7 @@ test('a pending Retry does not duplicate a roster that a restore replaced', asyn
 
 test('a pending snapshot read makes no offer after Delete all data', async () => {
   const services = createTestServices();
-  const snapshotRead = Promise.withResolvers();
+  const snapshotRead = createDeferred();
   services.snapshotFile.readText
     .mockRejectedValueOnce(STORAGE_ERROR)
     .mockReturnValueOnce(snapshotRead.promise);

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import { type AppStore, createAppStore } from '@/store/createAppStore';
 
+import { createDeferred } from '../createDeferred';
 import { createTestServices, type ServiceOptions, type TestServices } from '../testServices';
 
 /** Creates a store on `services` and loads it, as a start of the app does. */
@@ -40,7 +41,7 @@ export function flushMicrotasks() {
 /** Blocks the next call of `mock` until the returned function is called. */
 export function blockNextCall(mock: jest.Mock) {
   const implementation = mock.getMockImplementation();
-  const { promise, resolve } = Promise.withResolvers<undefined>();
+  const { promise, resolve } = createDeferred();
   mock.mockImplementationOnce((...parameters) => promise.then(() => implementation?.(...parameters)));
   return () => resolve(undefined);
 }
@@ -68,7 +69,7 @@ export function failNextRead(services: TestServices, key: string) {
 
 /** Withholds the result of the next read of `key` until the returned function is called. */
 export function blockNextRead(services: TestServices, key: string) {
-  const { promise, resolve } = Promise.withResolvers<undefined>();
+  const { promise, resolve } = createDeferred();
   interceptNextRead(services, key, () => promise);
   return () => resolve(undefined);
 }
