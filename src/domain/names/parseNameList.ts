@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 
 import { normalizeChatText } from './chatText';
@@ -6,6 +8,7 @@ import { exceedsLength } from './length';
 import { isEmptySlot } from './markers';
 import { getNameKey } from './normalizeName';
 import { normalizeNumbering } from './numbering';
+import { findPerson, indexPeople } from './personIndex';
 import { removeTrailingNote } from './removeTrailingNote';
 import { parseReply } from './replies';
 import { markSections } from './sections';
@@ -51,16 +54,19 @@ function readEntries({ text, skipReason, isTableCell, attendance }: ListLine): N
   return items.map((item) => readEntry(item, attendance));
 }
 
-/** A sign-up is cancelled by a later entry that marks the same name as not coming. */
+/** A sign-up is cancelled by a later entry that marks the same person as not coming. */
 function markWithdrawals(entries: NameListEntry[]): NameListEntry[] {
-  const getPersonKey = ({ text }: NameListEntry) => getNameKey(removeTrailingNote(text));
+  if (!entries.some((entry) => entry.skipReason === 'notComing')) return entries;
+  const signUpKeys = entries.filter((entry) => !entry.skipReason).map((entry) => getNameKey(entry.text));
+  const signUpIndex = indexPeople(uniq(signUpKeys).map((nameKey) => ({ name: nameKey })));
+
   const withdrawalIndexByKey = new Map<string, number>();
   entries.forEach((entry, index) => {
-    if (entry.skipReason === 'notComing') withdrawalIndexByKey.set(getPersonKey(entry), index);
+    const signUp = entry.skipReason === 'notComing' ? findPerson(entry.text, signUpIndex) : null;
+    if (signUp) withdrawalIndexByKey.set(signUp.name, index);
   });
-  if (withdrawalIndexByKey.size === 0) return entries;
   return entries.map((entry, index) => {
-    const isWithdrawn = !entry.skipReason && index < (withdrawalIndexByKey.get(getPersonKey(entry)) ?? -1);
+    const isWithdrawn = !entry.skipReason && index < (withdrawalIndexByKey.get(getNameKey(entry.text)) ?? -1);
     return isWithdrawn ? { text: entry.text, skipReason: 'notComing' } : entry;
   });
 }

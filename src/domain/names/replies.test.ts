@@ -50,3 +50,11 @@ test('a later sign-up overrides a withdrawal', () => {
 test('a reply does not absorb the names after it', () => {
   expect(parseNameList('Sato - out, Mira, Jonas').names).toEqual(['Mira', 'Jonas']);
 });
+
+test('a withdrawal does not cancel a namesake with a different note', () => {
+  expect(parseNameList('1. Sato (K)\n2. Sato (T) ❌').names).toEqual(['Sato (K)']);
+});
+
+test('a withdrawal with an honorific cancels the sign-up', () => {
+  expect(parseNameList('1. 佐藤\n2. 伊藤\n欠席：佐藤さん').names).toEqual(['伊藤']);
+});

@@ -4,10 +4,9 @@ import { MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '@/domain/limits';
 import { exceedsLength } from '@/domain/names/length';
 import { getNameKey, normalizeName } from '@/domain/names/normalizeName';
 import { parseNameList } from '@/domain/names/parseNameList';
+import { findPerson, indexPeople } from '@/domain/names/personIndex';
 import type { SkipReason } from '@/domain/names/types';
 import type { Member } from '@/domain/roster/types';
-
-import { findMember, indexMembersByName } from './findMember';
 
 /** One row of the paste preview. */
 export type PasteRow = {
@@ -29,13 +28,13 @@ export function isPasteTooLong(text: string): boolean {
 
 /** Parses `text` into rows: new names first, then existing members, then skipped lines. */
 export function createPasteRows(text: string, members: Member[]): PasteRow[] {
-  const memberIndex = indexMembersByName(members);
+  const memberIndex = indexPeople(members);
   const occurrenceCountByName = new Map<string, number>();
 
   function createRow(name: string, skipReason: SkipReason | null): PasteRow {
     const occurrenceCount = (occurrenceCountByName.get(name) ?? 0) + 1;
     occurrenceCountByName.set(name, occurrenceCount);
-    const member = findMember(name, memberIndex);
+    const member = findPerson(name, memberIndex);
     return { id: `${occurrenceCount}:${name}`, name, member, skipReason, isSelected: skipReason === null };
   }
 
@@ -60,7 +59,7 @@ export function applyPasteEdits(
   editByRowId: ReadonlyMap<string, PasteRowEdit>,
   members: Member[],
 ): PasteRow[] {
-  const memberByNameKey = indexMembersByName(members).byNameKey;
+  const memberByNameKey = indexPeople(members).byNameKey;
   const selectedNameKeys = new Set<string>();
 
   function applyEdit(row: PasteRow): PasteRow {

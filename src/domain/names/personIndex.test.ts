@@ -1,8 +1,8 @@
 import { buildMember } from '../../../test/builders';
-import { findMember, indexMembersByName } from './findMember';
+import { findPerson, indexPeople } from './personIndex';
 
 const findName = (pastedName, memberNames) =>
-  findMember(pastedName, indexMembersByName(memberNames.map((name) => buildMember(name))))?.name;
+  findPerson(pastedName, indexPeople(memberNames.map((name) => buildMember(name))))?.name;
 
 test.each([
   ['Sato (GK)', 'Sato'],
