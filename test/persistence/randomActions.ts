@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { MAX_GROUP_SIZE, MAX_NAME_LENGTH, MAX_TAG_LENGTH, MIN_GROUP_SIZE } from '@/domain/limits';
 import { normalizeName } from '@/domain/names/normalizeName';
 import { validateName } from '@/domain/names/validateName';
+import { indexPeople } from '@/domain/names/personIndex';
 import { applyPasteEdits, createPasteRows } from '@/domain/paste/pasteRows';
 import { applyPaste, summarizePaste } from '@/domain/paste/pasteSummary';
 import { deleteGroup, saveGroup } from '@/domain/roster/groups';
@@ -32,9 +33,10 @@ function getValidName(text, maxLength = MAX_NAME_LENGTH) {
 const ROSTER_EDITS = {
   renameRoster: (roster, { text }) => ({ ...roster, name: getValidName(text) }),
   pasteEveryLine(roster, { lines, isOn }, createIdentity) {
-    const rows = createPasteRows(lines.join('\n'), roster.members);
+    const memberIndex = indexPeople(roster.members);
+    const rows = createPasteRows(lines.join('\n'), memberIndex);
     const editByRowId = new Map(rows.map((row) => [row.id, { isSelected: true }]));
-    const summary = summarizePaste(applyPasteEdits(rows, editByRowId, roster.members));
+    const summary = summarizePaste(applyPasteEdits(rows, editByRowId, memberIndex));
     return applyPaste(roster, summary, isOn, createIdentity);
   },
   editMember: (roster, { index, text, isOn }) =>

@@ -1,3 +1,5 @@
+import { indexPeople } from '@/domain/names/personIndex';
+
 import { buildMember } from '../../../test/builders';
 import { applyPasteEdits, createPasteRows, isPasteTooLong } from './pasteRows';
 
@@ -7,7 +9,12 @@ const LONG_NAME = 'x'.repeat(31);
 
 /** Returns the rows for a roster whose only member is Sato. */
 function previewPaste(text, editByRowId = {}) {
-  return applyPasteEdits(createPasteRows(text, [sato]), new Map(Object.entries(editByRowId)), [sato]);
+  const memberIndex = indexPeople([sato]);
+  return applyPasteEdits(
+    createPasteRows(text, memberIndex),
+    new Map(Object.entries(editByRowId)),
+    memberIndex,
+  );
 }
 
 test.each([

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, MAX_PASTE_LENGTH } from '@/domain/limits';
 import { exceedsLength } from '@/domain/names/length';
 import { getNameKey, normalizeName } from '@/domain/names/normalizeName';
 import { parseNameList } from '@/domain/names/parseNameList';
-import { findPerson, indexPeople } from '@/domain/names/personIndex';
+import { findPerson, type PersonIndex } from '@/domain/names/personIndex';
 import type { SkipReason } from '@/domain/names/types';
 import type { Member } from '@/domain/roster/types';
 
@@ -27,8 +27,7 @@ export function isPasteTooLong(text: string): boolean {
 }
 
 /** Parses `text` into rows: new names first, then existing members, then skipped lines. */
-export function createPasteRows(text: string, members: Member[]): PasteRow[] {
-  const memberIndex = indexPeople(members);
+export function createPasteRows(text: string, memberIndex: PersonIndex<Member>): PasteRow[] {
   const occurrenceCountByName = new Map<string, number>();
 
   function createRow(name: string, skipReason: SkipReason | null): PasteRow {
@@ -57,9 +56,8 @@ export function requiresCorrection({ skipReason }: PasteRow): boolean {
 export function applyPasteEdits(
   rows: PasteRow[],
   editByRowId: ReadonlyMap<string, PasteRowEdit>,
-  members: Member[],
+  memberIndex: PersonIndex<Member>,
 ): PasteRow[] {
-  const memberByNameKey = indexPeople(members).byNameKey;
   const selectedNameKeys = new Set<string>();
 
   function applyEdit(row: PasteRow): PasteRow {
@@ -67,7 +65,7 @@ export function applyPasteEdits(
     if (!edit) return row;
     const { isSelected, correctedName } = edit;
     if (correctedName === undefined) return { ...row, isSelected };
-    const member = memberByNameKey.get(getNameKey(correctedName)) ?? null;
+    const member = memberIndex.byNameKey.get(getNameKey(correctedName)) ?? null;
     return { id: row.id, name: correctedName, member, skipReason: null, isSelected };
   }
 

@@ -1,3 +1,5 @@
+import { indexPeople } from '@/domain/names/personIndex';
+
 import { buildMember, buildRoster } from '../../../test/builders';
 import { createPasteRows } from './pasteRows';
 import { applyPaste, getUnlistedNames, summarizePaste } from './pasteSummary';
@@ -7,7 +9,7 @@ const roster = buildRoster([
   buildMember('Ito'),
   buildMember('Mori', { present: false }),
 ]);
-const summary = summarizePaste(createPasteRows('Sato\nKato\nKato', roster.members));
+const summary = summarizePaste(createPasteRows('Sato\nKato\nKato', indexPeople(roster.members)));
 
 function pasteMembers(takesAttendance) {
   const createIdentity = () => ({ id: 'new-id', createdAt: '2027-01-12T10:00:00.000Z' });
