@@ -33,7 +33,7 @@ export function splitRoster(
   const criteria = getSplitCriteria(roster, parameters);
   // Departures after a split can take "People per team" below two teams.
   const teamCount = Math.max(MIN_TEAM_COUNT, getTeamCount(roster, criteria.members.length));
-  const previousTeams = previousRevision?.teams.length === teamCount ? previousRevision.teams : undefined;
+  const previousTeams = previousRevision?.teams;
   const result = splitTeams({ ...criteria, teamCount, seed: parameters.seed, previousTeams });
   return { ...parameters, ...result, arrivals: [], transfers: [] };
 }
