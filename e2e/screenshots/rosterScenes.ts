@@ -81,6 +81,12 @@ export const ROSTER_SCENES: Record<string, Scene> = {
     ...pasteSignUpList,
     pressControl('switch', (t) => t('paste.onlyThese')),
   ),
+  'paste-nobody-coming': createRosterScene(
+    FUTSAL,
+    openPaste,
+    enterText('Out: Sato, Ito'),
+    pressControl('switch', (t) => t('paste.onlyThese')),
+  ),
   'paste-correct': createRosterScene(
     FUTSAL,
     ...pasteSignUpList,

@@ -98,6 +98,13 @@ export const SPLIT_SCENES: Record<string, Scene> = {
     ...toggleMembers('Omar'),
     pressButton((t) => t('common.done')),
   ),
+  'edit-discard': createResultScene(
+    FUTSAL,
+    openAttendance,
+    ...toggleMembers('Omar'),
+    pressButton((t) => t('common.done')),
+    pressButton((t) => t('common.back')),
+  ),
   'edit-team-style': createResultScene(FUTSAL, pressButton(/B, 4/)),
 
   ...createImageScenes('10', createSmallRoster(10)),

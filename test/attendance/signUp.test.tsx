@@ -133,3 +133,13 @@ test('a regular week takes 9 taps from the home screen to a confirmed, shared im
   expect(getButton('Confirmed')).toBeOnTheScreen();
   expect(services.sharing.shareImage).toHaveBeenCalledTimes(1);
 });
+
+test('a list of only absentees says why it cannot take attendance', async () => {
+  await renderSignUp('Out: Sato');
+
+  await pressSwitch(ATTENDANCE_SWITCH);
+
+  expect(getAlertTexts()).toEqual([
+    'Nobody in this list is coming. Paste the people who are, or tick them below.',
+  ]);
+});
